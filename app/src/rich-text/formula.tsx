@@ -1,0 +1,85 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SvgXml } from 'react-native-svg';
+import { space } from '../ui/theme';
+import { codeStyle, Letters, useLettering } from './lettering';
+import { baselineRise } from './line-metrics';
+import { readableFormula } from './readable-formula';
+import { Sideways } from './sideways';
+import type { FormulaNode } from './tree';
+import { typeset, type Drawing } from './typeset';
+
+// A formula that fits at this share of its size is easier to read whole than by scrolling.
+const LEAST_SHRINK = 0.75;
+
+interface PictureProps {
+  tex: string;
+  drawing: Drawing;
+  em: number;
+}
+
+const Picture = memo(function Picture({ tex, drawing, em }: PictureProps): ReactElement {
+  const { color } = useLettering();
+  return (
+    <View accessible role="img" aria-label={readableFormula(tex)}>
+      <SvgXml xml={drawing.svg} width={drawing.width * em} height={drawing.height * em} color={color} />
+    </View>
+  );
+});
+
+function Source({ tex }: { tex: string }): ReactElement {
+  return <Letters style={codeStyle(useLettering())}>{tex}</Letters>;
+}
+
+interface InlineFormulaProps {
+  tex: string;
+  lineHeight: number;
+}
+
+/** A formula inside text. A flat view keeps its place without moving the baseline, and it hangs from that. */
+export const InlineFormula = memo(function InlineFormula({
+  tex,
+  lineHeight,
+}: InlineFormulaProps): ReactElement {
+  const lettering = useLettering();
+  const drawing = typeset({ tex, display: false });
+  if (!drawing) return <Source tex={tex} />;
+
+  const em = lettering.fontSize;
+  const bottom = baselineRise(lettering, lineHeight) - drawing.depth * em;
+  return (
+    <View style={{ width: drawing.width * em, height: 1 }}>
+      <View style={[styles.hanging, { bottom, width: drawing.width * em, height: drawing.height * em }]}>
+        <Picture tex={tex} drawing={drawing} em={em} />
+      </View>
+    </View>
+  );
+});
+
+interface FormulaRowProps {
+  formula: FormulaNode;
+  punctuation: string;
+  width: number;
+}
+
+/** A formula on a line of its own. */
+export function FormulaRow({ formula, punctuation, width }: FormulaRowProps): ReactElement {
+  const { fontSize } = useLettering();
+  const drawing = typeset(formula);
+  if (!drawing) return <Source tex={formula.tex + punctuation} />;
+
+  const emThatFits = (width - punctuation.length * fontSize) / drawing.width;
+  const em = emThatFits < fontSize * LEAST_SHRINK ? fontSize : Math.min(fontSize, emThatFits);
+  return (
+    <Sideways contentContainerStyle={[styles.row, formula.display && styles.centred]}>
+      <Picture tex={formula.tex} drawing={drawing} em={em} />
+      {punctuation !== '' && <Letters aria-hidden>{punctuation}</Letters>}
+    </Sideways>
+  );
+}
+
+const styles = StyleSheet.create({
+  hanging: { position: 'absolute', left: 0 },
+  row: { alignItems: 'center', paddingVertical: space.xs },
+  centred: { justifyContent: 'center' },
+});
