@@ -5,7 +5,7 @@ const WORD = /\s\p{Ll}{2,}[\s,.]/u;
 const TWO_WORDS = /\p{L}{2}[,.]? \p{Ll}{3}/u;
 const AMOUNT_FIRST = /^ ?\.?\d/;
 // How text ends just before a dollar sign that opens something: `($x$)`, `$3-$x$`, `R$ 8`.
-const LEADS_ON = /(?:[([/,:=+*"“–-]|\s(?:R|US))$/;
+const LEADS_ON = /(?:[([/:=+*"“–-]|\s(?:R|US))$/;
 
 /** Whether the text between two dollar signs is a formula, given the characters just outside them. */
 export function isDollarFormula(between: string, before: string, after: string): boolean {

@@ -21,8 +21,14 @@ interface PictureProps {
 const Picture = memo(function Picture({ tex, drawing, em }: PictureProps): ReactElement {
   const { color } = useLettering();
   return (
-    <View accessible role="img" aria-label={readableFormula(tex)}>
-      <SvgXml xml={drawing.svg} width={drawing.width * em} height={drawing.height * em} color={color} />
+    <View
+      accessible
+      role="img"
+      aria-label={readableFormula(tex)}
+      style={{ width: drawing.width * em, height: drawing.height * em }}
+    >
+      {/* react-native-svg cuts a size in points down to a whole number. */}
+      <SvgXml xml={drawing.svg} width="100%" height="100%" color={color} />
     </View>
   );
 });
@@ -49,7 +55,7 @@ export const InlineFormula = memo(function InlineFormula({
   const bottom = baselineRise(lettering, lineHeight) - drawing.depth * em;
   return (
     <View style={{ width: drawing.width * em, height: 1 }}>
-      <View style={[styles.hanging, { bottom, width: drawing.width * em, height: drawing.height * em }]}>
+      <View style={[styles.hanging, { bottom }]}>
         <Picture tex={tex} drawing={drawing} em={em} />
       </View>
     </View>

@@ -80,7 +80,7 @@ export function loadMathJax(): TexToSvg {
   };
 
   const adaptor = liteAdaptor();
-  const page = new HTMLDocument(adaptor.document, adaptor, {
+  const page = new HTMLDocument(adaptor.createDocument(), adaptor, {
     MmlFactory: factory,
     InputJax: new TeX({
       packages: PACKAGES,

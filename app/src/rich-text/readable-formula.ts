@@ -7,9 +7,9 @@ const FRACTION = /^[cdt]?frac$/;
 const BINOMIAL = /^[dt]?binom$/;
 const SPACE = /^(?:[\s,;:]|q?quad|enspace)$/;
 const DELIMITER_SIZE = /^(?:left|right|middle|[bB]igg?[lr]?)$/;
-const HAS_UNSEEN_ARGUMENT = /^(?:color|textcolor|label|enclose|[hv]space|[hv]?phantom)$/;
+const HAS_UNSEEN_ARGUMENT = /^(?:color|textcolor|label|enclose|cancelto|[hv]space|[hv]?phantom)$/;
 const ONLY_STYLES =
-  /^(?:!|text.*|math.*|.*style|(?:no)?limits|operatorname|boldsymbol|bm|bf|rm|it|[mhf]box|boxed|[bx]?cancel|underline|(?:over|under)(?:brace|set)|stackrel|hline|nonumber|notag)$/;
+  /^(?:!|text.*|math.*|.*style|(?:no)?limits|operatorname|bold.*|bm|bf|rm|it|[mhf]box|boxed|[bx]?cancel|underline|(?:over|under)(?:brace|set)|stackrel|hline|nonumber|notag)$/;
 
 /** The tokens that are still to be read, last first. */
 type Tokens = string[];
