@@ -5,6 +5,10 @@ export function countCharacters(text: string): number {
   return countGraphemes(text);
 }
 
+export function splitCharacters(text: string): string[] {
+  return [...splitGraphemes(text)];
+}
+
 export function clipToCharacters(text: string, limit: number): string {
   let clipped = '';
   let count = 0;
