@@ -36,7 +36,7 @@ const BlockView = memo(function BlockView({ block, isFirst }: BlockViewProps): R
       return (
         <View style={!isFirst && styles.laterHeading}>
           <LetteringProvider variant={block.level === 1 ? 'title' : block.level <= 3 ? 'heading' : 'label'}>
-            <Paragraph inlines={block.children} role="heading" />
+            <Paragraph inlines={block.children} role="header" />
           </LetteringProvider>
         </View>
       );
@@ -91,7 +91,7 @@ const styles = StyleSheet.create({
   codeFrame: { borderRadius: radius.sm },
   code: { padding: space.md },
   rule: { height: 1, marginVertical: space.xs },
-  item: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
+  item: { flexDirection: 'row', alignItems: 'baseline', gap: space.sm },
   marker: { flexShrink: 0, textAlign: 'center', fontWeight: '600', fontVariant: ['tabular-nums'] },
   itemBody: { flexGrow: 1, flexShrink: 1 },
 });

@@ -17,10 +17,12 @@ const ENVIRONMENT =
   /(?:align(?:ed|at)?|gather(?:ed)?|equation|eqnarray|multline|split|d?cases|array|[pbBvV]?matrix)\*?/;
 // Escaped backslashes and dollars are matched so that they are passed over. No formula holds a backtick.
 const DELIMITER = new RegExp(
-  String.raw`\\[\\$()[\]]|\\(?:begin|end)\{${ENVIRONMENT.source}\}|\$\$?|\n[ \t]*(?=\n)|` + '`',
+  String.raw`\\[\\$()[\]]|\\boxed(?=\{)|\\(?:begin|end)\{${ENVIRONMENT.source}\}|\$\$?|\n[ \t]*(?=\n)|` + '`',
   'g',
 );
 const CLOSERS: Record<string, string> = { $: '$', $$: '$$', '\\(': '\\)', '\\[': '\\]' };
+// Models often box a result without opening a formula first.
+const BARE_BOX = /\\boxed\{(?:[^{}\n`]|\{(?:[^{}\n`]|\{[^{}\n`]*\})*\})*\}/y;
 const END_OF_LINE = /[ \t.,;:*。，、]*(?:\n|$)/y;
 
 /** Finds formulas before Markdown is parsed, which would take their bars, stars and lines for its own. */
@@ -28,7 +30,7 @@ export function findFormulas(markdown: string): FormulaScan {
   const scan: FormulaScan = { formulas: [], unfinishedAt: null };
   let opener = nextDelimiter(markdown, 0);
   while (opener) {
-    const found = readFormula(markdown, opener);
+    const found = opener.sign === '\\boxed' ? readBareBox(markdown, opener) : readFormula(markdown, opener);
     let position = opener.end;
     if (found === 'unfinished') {
       scan.unfinishedAt ??= opener.start;
@@ -51,6 +53,12 @@ function nextDelimiter(markdown: string, from: number): Delimiter | null {
   DELIMITER.lastIndex = from;
   const match = DELIMITER.exec(markdown);
   return match && { sign: match[0], start: match.index, end: DELIMITER.lastIndex };
+}
+
+function readBareBox(markdown: string, { start }: Delimiter): FoundFormula | null {
+  BARE_BOX.lastIndex = start;
+  const tex = BARE_BOX.exec(markdown)?.[0];
+  return tex ? { start, end: start + tex.length, node: { type: 'formula', tex, display: false } } : null;
 }
 
 function readFormula(markdown: string, opener: Delimiter): FoundFormula | 'unfinished' | null {

@@ -74,14 +74,24 @@ export function FormulaRow({ formula, punctuation, width }: FormulaRowProps): Re
   const drawing = typeset(formula);
   if (!drawing) return <Source tex={formula.tex + punctuation} />;
 
-  const emThatFits = (width - punctuation.length * fontSize) / drawing.width;
-  const em = emThatFits < fontSize * LEAST_SHRINK ? fontSize : Math.min(fontSize, emThatFits);
+  const punctuationWidth = punctuation.length * fontSize;
+  const em = fontSize * scaleToFit(drawing.width * fontSize, width - punctuationWidth);
   return (
     <Sideways contentContainerStyle={[styles.row, formula.display && styles.centred]}>
       <Picture tex={formula.tex} drawing={drawing} em={em} />
-      {punctuation !== '' && <Letters aria-hidden>{punctuation}</Letters>}
+      {punctuation !== '' && (
+        <Letters aria-hidden style={{ width: punctuationWidth }}>
+          {punctuation}
+        </Letters>
+      )}
     </Sideways>
   );
+}
+
+function scaleToFit(width: number, room: number): number {
+  // A chat bubble takes its width from the formula, so shrinking for a rounding error would never end.
+  const fits = width <= room + 1;
+  return fits || room / width < LEAST_SHRINK ? 1 : room / width;
 }
 
 const styles = StyleSheet.create({

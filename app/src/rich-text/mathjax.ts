@@ -31,8 +31,7 @@ const PACKAGES = [
 ];
 
 const MACROS = {
-  // The first can make a link, and the second defines a command for later formulas.
-  mmlToken: '\\unsupported',
+  // It would define a command for later formulas too.
   DeclareMathOperator: '\\unsupported',
   // A colour that suits light paper is lost on dark.
   color: ['', 1],
@@ -40,14 +39,25 @@ const MACROS = {
   // MathJax sets a tag against the edge of a page, and remembers labels between formulas.
   tag: ['\\qquad\\text{(#1)}', 1],
   label: ['', 1],
+  bold: '\\mathbf',
   bm: '\\boldsymbol',
   coloneqq: '\\mathrel{:=}',
 };
 
+const standIn = (name: string, ignoredArguments = 0): unknown[] => [
+  `\\begin{${name}}`,
+  `\\end{${name}}`,
+  ignoredArguments,
+];
+
+// These take a count of columns, and MathJax would set out to build a billion.
+const COUNTED = ['alignat', 'alignat*', 'alignedat', 'xalignat', 'xalignat*', 'xxalignat'];
+
 const ENVIRONMENTS = {
-  dcases: ['\\begin{cases}', '\\end{cases}'],
-  multline: ['\\begin{gathered}', '\\end{gathered}'],
-  'multline*': ['\\begin{gathered}', '\\end{gathered}'],
+  ...Object.fromEntries(COUNTED.map((name) => [name, standIn('aligned', 1)])),
+  dcases: standIn('cases'),
+  multline: standIn('gathered'),
+  'multline*': standIn('gathered'),
 };
 
 // Some commands repeat their argument, so nesting them doubles the work at each level.

@@ -1,6 +1,6 @@
 import { isEqual } from 'es-toolkit';
 import { memo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Dimensions, StyleSheet, View } from 'react-native';
 import { space } from '../ui/theme';
 import { FormulaRow } from './formula';
 import { useLettering } from './lettering';
@@ -11,7 +11,7 @@ import type { FormulaNode } from './tree';
 import { typeset } from './typeset';
 
 // Every line of a text is as tall as its tallest, so a matrix would spread a whole paragraph out.
-const TALLEST_LINE_IN_EMS = 2.6;
+const TALLEST_LINE_IN_EMS = 3;
 
 export const Paragraph = memo(function Paragraph(props: TextRowProps): ReactElement {
   const hasFormulas = props.inlines.some((inline) => inline.type === 'formula');
@@ -20,7 +20,7 @@ export const Paragraph = memo(function Paragraph(props: TextRowProps): ReactElem
 
 function ParagraphWithFormulas({ inlines, ...textProps }: TextRowProps): ReactElement {
   const lettering = useLettering();
-  const [width, setWidth] = useState(Infinity);
+  const [width, setWidth] = useState(Dimensions.get('window').width);
 
   const standsAlone = (formula: FormulaNode): boolean => {
     const drawing = typeset(formula);

@@ -1,9 +1,10 @@
 import { escape } from 'es-toolkit';
 import type { LiteElement, LiteNode } from 'mathjax-full/js/adaptors/lite/Element.js';
 
-const DRAWING_ATTRIBUTE = /^(?:d|transform|[crxy][xy12]?|width|height|points|fill|stroke.*|font-.*)$/;
+const DRAWING_ATTRIBUTE = /^(?:d|transform|[crxy][xy12]?|width|height|points|stroke-.*|font-.*)$/;
+const SHAPES = ['path', 'rect', 'line', 'ellipse', 'polygon', 'text'];
 
-/** What MathJax drew inside an element, as markup that needs none of MathJax's style sheet. */
+/** What MathJax drew inside an element, as shapes alone: no links, no colours and no need of a style sheet. */
 export function shapesIn({ children }: LiteElement): string {
   return children.map(markupOf).join('');
 }
@@ -12,14 +13,19 @@ function markupOf(node: LiteNode): string {
   if ('value' in node) return escape(node.value);
   if (node.kind === 'svg') return clippedGroup(node);
   const attributes = Object.entries({ ...node.attributes, ...ruleStyle(node) })
-    .filter(([name]) => DRAWING_ATTRIBUTE.test(name))
+    .filter(([name, value]) => DRAWING_ATTRIBUTE.test(name) || isPlainPaint(name, value))
     .map(([name, value]) => ` ${name}="${escape(String(value))}"`)
     .join('');
 
+  const tag = SHAPES.includes(node.kind) ? node.kind : 'g';
   // Each element is a native view on the phone, so those that change nothing are left out.
-  if (node.kind === 'g' && attributes === '') return shapesIn(node);
-  if (node.kind === 'path' && !node.attributes.d) return '';
-  return `<${node.kind}${attributes}>${shapesIn(node)}</${node.kind}>`;
+  if (tag === 'g' && attributes === '') return shapesIn(node);
+  if (tag === 'path' && !node.attributes.d) return '';
+  return `<${tag}${attributes}>${shapesIn(node)}</${tag}>`;
+}
+
+function isPlainPaint(name: string, value: unknown): boolean {
+  return (name === 'fill' || name === 'stroke') && (value === 'none' || value === 'currentColor');
 }
 
 /** The lines and frame of an array. */

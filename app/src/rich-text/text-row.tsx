@@ -11,7 +11,7 @@ import { typeset } from './typeset';
 export interface TextRowProps {
   inlines: Inline[];
   align?: TableCell['align'];
-  role?: 'heading';
+  role?: 'header';
 }
 
 /** Running text with the formulas that fit in its lines. */
@@ -26,7 +26,7 @@ export function TextRow({ inlines, align, role }: TextRowProps): ReactElement {
   const label = drawings.length > 0 ? textOfInlines(inlines) : undefined;
 
   return (
-    <Letters role={role} aria-label={label} style={{ lineHeight, textAlign: align }}>
+    <Letters accessibilityRole={role} aria-label={label} style={{ lineHeight, textAlign: align }}>
       {inlines.map((inline, index): ReactNode => {
         if (inline.type === 'formula')
           return <InlineFormula key={index} tex={inline.tex} lineHeight={lineHeight} />;

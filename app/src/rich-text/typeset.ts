@@ -1,5 +1,6 @@
 import { once } from 'es-toolkit';
 import { loadMathJax } from './mathjax';
+import { mendTex } from './mend-tex';
 import { shapesIn } from './svg-markup';
 import type { FormulaNode } from './tree';
 
@@ -47,22 +48,11 @@ function draw({ tex, display }: Formula): Drawing | null {
   if (tex.length > LIMITS.characters) return null;
   const texToSvg = mathJax();
   try {
-    const [svg] = texToSvg(asIntended(tex), display).children;
+    const [svg] = texToSvg(mendTex(tex), display).children;
     return svg && 'attributes' in svg ? toDrawing(svg.attributes.viewBox, shapesIn(svg)) : null;
   } catch {
     return null;
   }
-}
-
-/** TeX takes `%` for a comment and `___` for subscripts, and MathJax breaks lines only in an environment. */
-function asIntended(tex: string): string {
-  const escaped = tex.replace(/\\.|%|_{2,}/g, (signs) =>
-    signs.startsWith('\\') ? signs : signs.replace(/./g, '\\$&'),
-  );
-  const outsideEnvironments = escaped.replace(/\\begin\{[^]*\\end\{/, '');
-  if (!outsideEnvironments.includes('\\\\')) return escaped;
-  const environment = outsideEnvironments.includes('&') ? 'aligned' : 'gathered';
-  return `\\begin{${environment}}{}${escaped}\\end{${environment}}`;
 }
 
 function toDrawing(viewBox: string, shapes: string): Drawing | null {
