@@ -30,3 +30,7 @@ export const BookEdit = z
   .object({ title: BookTitle, examDate: LocalDate.nullable(), pageOrder: z.array(Id), at: Instant })
   .partial();
 export type BookEdit = z.infer<typeof BookEdit>;
+
+/** Oldest first. */
+export const BookList = z.object({ items: z.array(Book) });
+export type BookList = z.infer<typeof BookList>;
