@@ -1,3 +1,5 @@
+import { palettes } from '../ui/palettes';
+
 /** In points. iOS takes them as expo-print's `margins` option, and Android from the style sheet. */
 export const PAGE_MARGINS = { top: 56, right: 64, bottom: 64, left: 64 };
 
@@ -5,20 +7,8 @@ export const PAGE_MARGINS = { top: 56, right: 64, bottom: 64, left: 64 };
 export const LINE_WIDTH_IN_EMS = 42;
 export const CELL_PADDING_IN_EMS = 0.7;
 
-/** The theme's light colours. The theme itself needs React Native, which printing does not. */
-export const PRINT_COLORS = {
-  paper: '#FAF5EA',
-  well: '#F0E9D9',
-  rule: '#E2D9C5',
-  outline: '#8C8471',
-  ink: '#22252E',
-  inkSoft: '#5F5C55',
-  accent: '#2447B2',
-  accentWash: '#E4E8F6',
-};
-
 const { top, right, bottom, left } = PAGE_MARGINS;
-const { paper, well, rule, outline, ink, inkSoft, accent, accentWash } = PRINT_COLORS;
+const { paper, well, rule, outline, ink, inkSoft, accent, accentWash } = palettes.light;
 
 // CJK text falls back to the system's font for the language of its section.
 const SERIF = 'Charter, Georgia, "Noto Serif", serif';
@@ -65,7 +55,7 @@ code, pre { font: 0.85em/1.5 Menlo, monospace; background: ${well}; border-radiu
 code { padding: 0.1em 0.25em; }
 pre { padding: 0.8em 1em; }
 
-.item { display: block; min-height: 1.55em; margin-top: 0.4em; padding-left: 2em; }
+.item { display: block; min-height: 1.55em; margin-top: 0.55em; padding-left: 2em; }
 .marker { float: left; min-width: 2em; margin-left: -2em; padding-right: 0.4em; }
 .marker { color: ${accent}; font-weight: bold; }
 .marker:has(+ p:not(.display)) { float: none; display: inline-block; }

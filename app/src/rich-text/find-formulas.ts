@@ -76,7 +76,9 @@ function readFormula(markdown: string, opener: Delimiter): FoundFormula | 'unfin
   const end = closerAt + closer.length;
   if (sign === '$' && !isDollarFormula(between, markdown.charAt(start - 1), markdown.charAt(end)))
     return null;
-  const tex = isEnvironment ? markdown.slice(start, end) : between.trim();
+  const source = isEnvironment ? markdown.slice(start, end) : between;
+  const spansQuotedLines = source.includes('\n') && isInQuote(markdown, start);
+  const tex = (spansQuotedLines ? source.replace(/\n[ >]*>/g, '\n') : source).trim();
   if (tex === '') return null;
 
   END_OF_LINE.lastIndex = end;
@@ -91,13 +93,21 @@ function readFormula(markdown: string, opener: Delimiter): FoundFormula | 'unfin
 function findCloser(markdown: string, opener: Delimiter, closer: string): number | null {
   for (let next = nextDelimiter(markdown, opener.end); next; next = nextDelimiter(markdown, next.end)) {
     if (next.sign.startsWith(closer)) return next.start;
-    if (interrupts(next.sign, opener.sign)) return null;
+    const isBlankLine = next.sign.startsWith('\n');
+    if (isBlankLine ? !mayHoldBlankLines(markdown, opener) : interrupts(next.sign, opener.sign)) return null;
   }
   return markdown.length;
 }
 
+function isInQuote(markdown: string, position: number): boolean {
+  const lineStart = markdown.lastIndexOf('\n', position) + 1;
+  return markdown.slice(lineStart, position).trimStart().startsWith('>');
+}
+
+function mayHoldBlankLines(markdown: string, { sign, end }: Delimiter): boolean {
+  return sign === '$$' ? markdown[end] === '\n' : sign !== '$' && sign !== '\\(';
+}
+
 function interrupts(sign: string, opener: string): boolean {
-  const isBlankLine = sign.startsWith('\n');
-  if (isBlankLine) return opener.startsWith('$') || opener === '\\(';
   return sign === opener || sign === '`' || (opener === '$' && (sign === '\\(' || sign === '\\['));
 }

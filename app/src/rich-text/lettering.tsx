@@ -1,6 +1,7 @@
 import { createContext, use, useMemo, type ReactElement, type ReactNode } from 'react';
 import { Platform, Text, type TextProps, type TextStyle } from 'react-native';
-import { palettes, textStyles, type TextVariant } from '../ui/theme';
+import { palettes } from '../ui/palettes';
+import { textStyles, type TextVariant } from '../ui/theme';
 
 interface Setting {
   variant: TextVariant;

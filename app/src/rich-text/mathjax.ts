@@ -40,6 +40,7 @@ const MACROS = {
   tag: ['\\qquad\\text{(#1)}', 1],
   label: ['', 1],
   bold: '\\mathbf',
+  euro: '\\textrm{€}',
   bm: '\\boldsymbol',
   coloneqq: '\\mathrel{:=}',
 };

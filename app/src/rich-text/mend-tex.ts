@@ -3,7 +3,10 @@ const WORD_OR_PRICE = / \p{L}{3}|\$/u;
 
 /** Rewrites what models write freely but TeX would refuse or, worse, draw with another meaning. */
 export function mendTex(tex: string): string {
-  return stackLines(escapeSigns(mendText(boxWordsAsText(tex))));
+  return [boxWordsAsText, mendText, currencyAsText, escapeSigns, stackLines].reduce(
+    (mended, mend) => mend(mended),
+    tex,
+  );
 }
 
 /** A formula drops the space in `\boxed{10 hours}`. */
@@ -18,6 +21,11 @@ function mendText(tex: string): string {
     const holdsFormula = /\$.+\$/.test(text);
     return holdsFormula ? text : text.replace(/[$&#_]/g, '\\$&').replace(/\^(-?\d+)/g, '$$^{$1}$$');
   });
+}
+
+/** MathJax 3 throws on €, ₩ and their kin outside text. */
+function currencyAsText(tex: string): string {
+  return tex.replace(/[\u20a0-\u20cf]/g, '{\\textrm{$&}}');
 }
 
 /** TeX takes `%` for a comment, and a blank to fill in for subscripts. */

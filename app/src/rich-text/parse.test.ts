@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { parseRichText } from './parse';
 import { plainTextOf } from './plain-text';
@@ -30,6 +30,8 @@ describe('formulas', () => {
       ['\\begin{align*}a&=1\\\\b&=2\\end{align*}'],
     ],
     ['that is a bare box', 'She has \\boxed{\\frac{1}{2}} left.', ['\\boxed{\\frac{1}{2}}']],
+    ['over several lines of a quote', '> $$\n> a+b\n> $$', ['a+b']],
+    ['with blank lines inside', '$$\n\na+b\n\n$$', ['a+b']],
     ['in a math fence', '```math\nE=mc^2\n```', ['E=mc^2']],
     ['after dollars in code', 'Fix `$B$2`, then add $j$.', ['j']],
   ])('a formula %s is found', (_, markdown, formulas) => {

@@ -4,7 +4,7 @@ import { space, useColors, type ColorName, type TextVariant } from '../ui/theme'
 import { Blocks } from './blocks';
 import { LetteringProvider } from './lettering';
 import { parseRichText } from './parse';
-import { splitSections } from './sections';
+import { splitSections, type Section } from './sections';
 import { visibleMarkdown } from './visible-markdown';
 
 export { warmUpFormulas } from './typeset';
@@ -31,20 +31,23 @@ export function RichText({
     <LetteringProvider variant={variant} color={colors[color]} fontScale={fontScale}>
       <View style={styles.sections}>
         {sections.map((section, index) => (
-          <Section key={index} markdown={section} continues={index > 0} />
+          <SectionView key={index} {...section} />
         ))}
       </View>
     </LetteringProvider>
   );
 }
 
-interface SectionProps {
-  markdown: string;
-  continues: boolean;
-}
-
-const Section = memo(function Section({ markdown, continues }: SectionProps): ReactElement {
-  return <Blocks blocks={parseRichText(markdown)} continues={continues} />;
+const SectionView = memo(function SectionView({ markdown, follows }: Section): ReactElement {
+  return (
+    <View style={[styles.section, follows === 'block' && styles.spaced]}>
+      <Blocks blocks={parseRichText(markdown)} continues={follows !== 'nothing'} />
+    </View>
+  );
 });
 
-const styles = StyleSheet.create({ sections: { flexShrink: 1, gap: space.md } });
+const styles = StyleSheet.create({
+  sections: { flexShrink: 1 },
+  section: { gap: space.md },
+  spaced: { marginTop: space.md },
+});

@@ -13,7 +13,7 @@ const NAMES_AND_SIGNS = `
   sum ∑  prod ∏  int ∫  iint ∬  iiint ∭  oint ∮  partial ∂  nabla ∇  infty ∞  prime ′  hbar ℏ  ell ℓ
   angle ∠  measuredangle ∡  triangle △  square □  Box □  perp ⊥  parallel ∥  checkmark ✓
   clubsuit ♣  diamondsuit ♢  heartsuit ♡  spadesuit ♠
-  degree °  textdegree °  celsius °C  ohm Ω  micro µ  bmod mod
+  degree °  textdegree °  celsius °C  ohm Ω  micro µ  euro €  bmod mod
   dots …  ldots …  cdots …  dotsb …  dotsc …  dotsm …  vdots ⋮  ddots ⋱
   mid |  nmid ∤  vert |  lvert |  rvert |  Vert ‖  lVert ‖  rVert ‖  | ‖  lbrace {  rbrace }
   langle ⟨  rangle ⟩  lfloor ⌊  rfloor ⌋  lceil ⌈  rceil ⌉

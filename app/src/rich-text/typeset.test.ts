@@ -12,6 +12,7 @@ test.each([
   '9.8\\text{ m/s^2}',
   '\\text{R&D costs $5}',
   '3+___=7',
+  '3€+\\text{2 €}',
 ])('%s is typeset', (tex) => {
   expect(inline(tex).svg).toContain('<path');
 });

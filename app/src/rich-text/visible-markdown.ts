@@ -1,7 +1,7 @@
 import { findFormulas } from './find-formulas';
 import { shield, sourceOf } from './shield';
 
-const END_OF_REASONING = /<\/think>(?!`)/;
+const END_OF_REASONING = /<\/think>(?!`)\s*/;
 const HALF_AN_OPENER = /\\(?:b[a-z]{0,4}|begin\{[a-zA-Z*]*|boxed\{[^{}\n]*)?$|<\/?(?:t|th|thi|thin|think)?$/;
 const OPEN_MATH_FENCE = /```math\n[^`]*`{0,2}$/;
 const ONLY_MARKERS = /^[\s>#*+`~-]*(?:\d{1,2}[.)]?\s*)?$/;
