@@ -1,53 +1,16 @@
 import { useColorScheme, type TextStyle } from 'react-native';
+import { palettes, type Colors } from './palettes';
 
-const light = {
-  /** The page behind everything. */
-  paper: '#FAF5EA',
-  /** Cards, fields and bars that lie on the paper. */
-  sheet: '#FFFDF8',
-  /** Tracks, code and table heads that sink into it. */
-  well: '#F0E9D9',
-  rule: '#E2D9C5',
-  /** The edge of a control, which must stand out more than a rule. */
-  outline: '#8C8471',
-  ink: '#22252E',
-  inkSoft: '#5F5C55',
-  accent: '#2447B2',
-  accentWash: '#E4E8F6',
-  onAccent: '#FFFFFF',
-  right: '#1E6B3C',
-  rightWash: '#E1EFDF',
-  wrong: '#AE2A22',
-  wrongWash: '#F9E4DD',
-};
-
-export type Colors = typeof light;
-export type ColorName = keyof Colors;
-
-const dark: Colors = {
-  paper: '#191815',
-  sheet: '#24221E',
-  well: '#2E2C26',
-  rule: '#3B382F',
-  outline: '#847E6F',
-  ink: '#F1EBDD',
-  inkSoft: '#B3AC9C',
-  accent: '#A4B9FF',
-  accentWash: '#272E47',
-  onAccent: '#121A38',
-  right: '#8AD3A0',
-  rightWash: '#1F3226',
-  wrong: '#FFA69C',
-  wrongWash: '#3E2420',
-};
-
-export const palettes = { light, dark };
+export type { ColorName, Colors } from './palettes';
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const radius = { sm: 6, md: 12, lg: 18, round: 999 } as const;
 
 /** The least width and height of anything that can be tapped. */
 export const TOUCH_TARGET = 44;
+
+/** Text follows the system's size up to 200%. */
+export const MAX_TEXT_SCALE = 2;
 
 export const TITLE_FONT = 'Literata_600SemiBold';
 
@@ -64,5 +27,5 @@ export const textStyles = {
 export type TextVariant = keyof typeof textStyles;
 
 export function useColors(): Colors {
-  return useColorScheme() === 'dark' ? dark : light;
+  return useColorScheme() === 'dark' ? palettes.dark : palettes.light;
 }

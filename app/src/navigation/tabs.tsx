@@ -1,0 +1,59 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BooksScreen } from '../books/books-screen';
+import { HistoryScreen } from '../history/history-screen';
+import { HomeScreen } from '../home/home-screen';
+import { ReviewScreen } from '../review/review-screen';
+import { Icon } from '../ui/icon';
+import { IconButton } from '../ui/icon-button';
+import { space, textStyles, useColors } from '../ui/theme';
+import type { ScreenProps, TabRoutes } from './routes';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const ICONS = { Home: 'home', Books: 'library', Review: 'calendar', History: 'time' } as const;
+const BAR_HEIGHT = 58;
+
+export function Tabs({ navigation }: ScreenProps<'Tabs'>): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      screenOptions={({ route }) => ({
+        headerTitleAlign: 'left',
+        headerTitleStyle: textStyles.title,
+        headerShadowVisible: false,
+        headerRightContainerStyle: { paddingRight: space.sm },
+        headerRight: () => (
+          <IconButton
+            icon="settings-outline"
+            label={t('settings.title')}
+            onPress={() => navigation.navigate('Settings')}
+          />
+        ),
+        tabBarStyle: { height: BAR_HEIGHT + insets.bottom, backgroundColor: colors.sheet },
+        tabBarLabelStyle: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
+        tabBarInactiveTintColor: colors.inkSoft,
+        tabBarIcon: ({ focused }) =>
+          focused ? (
+            <Icon name={ICONS[route.name]} size={24} color="accent" />
+          ) : (
+            <Icon name={`${ICONS[route.name]}-outline`} size={24} color="inkSoft" />
+          ),
+      })}
+    >
+      <Tab.Screen name="Home" component={HomeScreen} options={titled(t('home.title'))} />
+      <Tab.Screen name="Books" component={BooksScreen} options={titled(t('books.title'))} />
+      <Tab.Screen name="Review" component={ReviewScreen} options={titled(t('review.title'))} />
+      <Tab.Screen name="History" component={HistoryScreen} options={titled(t('history.title'))} />
+    </Tab.Navigator>
+  );
+}
+
+// Left to itself, the tab bar adds an English "tab, 1 of 4" to the spoken label on iOS.
+function titled(title: string): { title: string; tabBarAccessibilityLabel: string } {
+  return { title, tabBarAccessibilityLabel: title };
+}
