@@ -1,11 +1,12 @@
 import { onTestFinished, vi } from 'vitest';
 import { type ModelCall, ModelFailure, type StudyModel } from '../../server/src/model/study-model';
 import { createCannedStudyModel } from './canned-study-model';
+import type { TestLearner } from './test-learner';
+import type { Explanation } from '@homework/core';
 
 export interface HeldCall {
   request: unknown;
-  /** Resolves when the server stops the call. */
-  aborted: Promise<unknown>;
+  signal: AbortSignal;
   /** Streams a draft, as `explain` and `followUp` do. */
   write(draft: unknown): void;
   /** Lets the canned model answer. */
@@ -21,12 +22,26 @@ export function holdNextCall(model: StudyModel, method: keyof StudyModel): Promi
   onTestFinished(finish);
 
   async function held(request: unknown, call: ModelCall, write: HeldCall['write']): Promise<never> {
-    const aborted = new Promise((resolve) => call.signal.addEventListener('abort', resolve));
-    void aborted.then(() => release.reject(call.signal.reason));
-    made.resolve({ request, aborted, write, finish, fail: () => release.reject(new ModelFailure('Down')) });
+    const { signal } = call;
+    signal.addEventListener('abort', () => release.reject(signal.reason));
+    made.resolve({ request, signal, write, finish, fail: () => release.reject(new ModelFailure('Down')) });
     await release.promise;
     return Reflect.apply(createCannedStudyModel()[method], undefined, [request, call, write]);
   }
   vi.spyOn(model, method).mockImplementationOnce(held);
   return made.promise;
+}
+
+export function failNextCall(model: StudyModel, method: keyof StudyModel): void {
+  vi.spyOn(model, method).mockRejectedValueOnce(new ModelFailure('Down'));
+}
+
+/** Submits a run, and resolves once the model has been asked to explain it and is being held. */
+export async function startHeldRun(
+  { model }: { model: StudyModel },
+  learner: TestLearner,
+  fields?: object,
+): Promise<Explanation & { call: HeldCall }> {
+  const nextCall = holdNextCall(model, 'explain');
+  return { ...(await learner.submit(fields)), call: await nextCall };
 }

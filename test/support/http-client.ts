@@ -1,5 +1,5 @@
-import { RefusalBody, type RefusalCode } from '@homework/core';
 import { countBy, range } from 'es-toolkit';
+import { RefusalBody, type RefusalCode } from '@homework/core';
 
 /** A reply that was no success. Tests match it with `rejects.toMatchObject({ code })`. */
 export class Refused extends Error {

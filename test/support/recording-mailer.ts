@@ -1,6 +1,6 @@
 import assert from 'node:assert';
-import { Email } from '@homework/core';
 import type { Mailer, SignInMail } from '../../server/src/auth/mailer';
+import { Email } from '@homework/core';
 
 export interface RecordingMailer extends Mailer {
   sent: SignInMail[];

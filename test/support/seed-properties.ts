@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 // A fixed seed, so that a property that fails once fails every time.
 fc.configureGlobal({ seed: 20270108 });

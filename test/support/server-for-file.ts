@@ -1,12 +1,15 @@
 import { afterAll, beforeEach, vi } from 'vitest';
 import { startTestServer, type TestServer, type TestServerOverrides } from './test-server';
 
+const NOON = '2027-03-10T12:00:00Z';
+
 /** One server for a Vitest file. Each test starts at the same noon, with the model as it was handed in. */
 export async function serverForFile(overrides?: TestServerOverrides): Promise<TestServer> {
   const server = await startTestServer(overrides);
+  server.clock.set(NOON);
   beforeEach(() => {
     vi.restoreAllMocks();
-    server.clock.set('2027-03-10T12:00:00Z');
+    server.clock.set(NOON);
   });
   afterAll(() => server.stop());
   return server;

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import type { Book, Explanation, FollowUp, Quiz, Quota, Session } from '@homework/core';
 import { createHttpClient, type HttpClient } from './http-client';
+import type { Book, Explanation, FollowUp, Mark, Quiz, Quota, ReviewItem, Session } from '@homework/core';
 
 /** A signed-in learner who calls the server over real HTTP. A refused call rejects with `Refused`. */
 export interface TestLearner extends HttpClient {
@@ -20,6 +20,8 @@ export interface TestLearner extends HttpClient {
   explain(fields?: object): Promise<Explanation>;
   followUp(explanationId: string, question?: string): Promise<FollowUp>;
   quiz(explanationId: string): Promise<Quiz>;
+  /** A read mark made now, unless `fields` say otherwise. */
+  mark(explanationId: string, fields?: Partial<Mark>): Promise<ReviewItem>;
   createBook(title?: string): Promise<Book>;
   addPage(bookId: string, explanationId: string): Promise<Book>;
 }
@@ -74,6 +76,11 @@ export function learnerAt(url: string, session: Session & { email: string }): Te
     async quiz(explanationId) {
       await http.post('/quiz', { explanationId });
       return untilSettled<Quiz>(`/explanations/${explanationId}/quiz`);
+    },
+    mark(explanationId, fields) {
+      const at = new Date().toISOString();
+      const mark = { id: randomUUID(), explanationId, kind: 'read', at, localDate: at.slice(0, 10) };
+      return http.post('/marks', { ...mark, ...fields });
     },
     createBook: (title = 'Algebra') => http.post('/books', { id: randomUUID(), title }),
     addPage: (bookId, explanationId) =>

@@ -2,6 +2,7 @@ import assert from 'node:assert';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import type { PgBoss } from 'pg-boss';
 import { DEV_DEFAULTS } from '../../dev/server/defaults';
 import { STAND_INS } from '../../dev/server/stand-ins';
 import type { Config } from '../../server/src/config';
@@ -32,6 +33,7 @@ export interface TestServer {
   /** The server looks its methods up at each call, so a test may replace one. */
   model: StudyModel;
   db: Database;
+  boss: PgBoss;
   database: TestDatabase;
   /** Runs the periodic sweeps now. */
   sweep(): Promise<void>;
@@ -66,6 +68,7 @@ export async function startTestServer(overrides: TestServerOverrides = {}): Prom
     mailer,
     model: context.model,
     db: context.db,
+    boss: context.boss,
     database,
     async sweep() {
       await sweepRecords(context);

@@ -2,7 +2,7 @@ import sharp, { type Sharp } from 'sharp';
 
 // At this size a pen stroke survives, and the camera's noise is averaged away.
 const LONG_SIDE_PIXELS = 1024;
-const BLUR_SIGMA = 3;
+const BLUR_SIGMA = 6;
 // In grey levels of 255.
 const INK_CONTRAST = 12;
 const FEWEST_INK_PIXELS = 20;

@@ -31,12 +31,13 @@ async function tidyEach<Found extends { userId: string }>(
 
 async function failStuckWork(context: Context, startedBefore: Date): Promise<void> {
   for (const { kind, table } of WORK) {
-    const stuck = context.db
+    const stuck = await context.db
       .selectFrom(table)
       .select(['id', 'userId'])
       .where('status', '=', 'pending')
-      .where('createdAt', '<', startedBefore);
-    await tidyEach(context, await stuck.execute(), async (tx, { id, userId }) => {
+      .where('createdAt', '<', startedBefore)
+      .execute();
+    await tidyEach(context, stuck, async (tx, { id, userId }) => {
       const job = { kind, userId, recordId: id };
       await dropJobs(tx, job);
       await TASKS[kind].fail(tx, job);

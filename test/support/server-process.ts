@@ -1,0 +1,43 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { join } from 'node:path';
+
+export interface ServerProcess {
+  /** All that it has printed so far, errors included. */
+  output(): string;
+  /** Resolves to the first match in its output, and rejects if it ends without one. */
+  printed(pattern: RegExp): Promise<string>;
+  /** Resolves to its exit code. */
+  exited: Promise<number | null>;
+  kill(signal?: NodeJS.Signals): Promise<number | null>;
+}
+
+export const LOOPBACK_URL = /http:\/\/127\.0\.0\.1:\d+/;
+
+/** Runs an entry point as npm does, but with these settings alone and no `.env`. */
+export function startProcess(entry: string, env: NodeJS.ProcessEnv, args: string[] = []): ServerProcess {
+  const cwd = join(import.meta.dirname, '../..');
+  const child = spawn(process.execPath, ['--import', 'tsx', entry, ...args], { cwd, env });
+  const exited = once(child, 'close').then(() => child.exitCode);
+  let output = '';
+  for (const stream of [child.stdout, child.stderr]) stream.on('data', (chunk) => (output += chunk));
+
+  return {
+    exited,
+    output: () => output,
+    printed: (pattern) =>
+      new Promise((resolve, reject) => {
+        function look(): void {
+          const [match] = output.match(pattern) ?? [];
+          if (match === undefined) child.stdout.once('data', look);
+          else resolve(match);
+        }
+        look();
+        void exited.then(() => reject(new Error(`${entry} ended without printing ${pattern}:\n${output}`)));
+      }),
+    kill(signal) {
+      child.kill(signal);
+      return exited;
+    },
+  };
+}
