@@ -1,6 +1,6 @@
 import { crc32 } from 'node:zlib';
-import { clipToCharacters, type Level, TEXT_LIMITS } from '@homework/core';
 import type { Lesson, LessonRequest } from '../../server/src/model/study-model';
+import { clipToCharacters, type Level, TEXT_LIMITS } from '@homework/core';
 
 /** The equation ax + b = c. */
 interface Equation {

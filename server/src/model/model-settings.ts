@@ -21,7 +21,7 @@ export const ModelSettings = z.object({
     .int()
     .min(65_536)
     .max(PHOTO_LIMITS.longSidePixels ** 2)
-    .default(1_200_000),
+    .default(1_000_000),
   MODEL_FIRST_WORD_SECONDS: Seconds.default(120),
   MODEL_SILENCE_SECONDS: Seconds.default(30),
   MODEL_REPLY_SECONDS: Seconds.default(300),

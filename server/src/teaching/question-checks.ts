@@ -8,19 +8,24 @@ const OPTION_LETTER = /^\(?[A-Da-d][.)]\s+/;
 // The app sends the chosen option's text as the answer.
 const canBeSent = (option: string): boolean => QuizAnswer.shape.answer.safeParse(option).success;
 
-/** Trims every text, and drops the letters that models put before options, which a shuffle would scramble. */
-export function tidyQuestion(question: DraftQuestion): DraftQuestion {
-  const options = question.kind === 'mcq' ? question.options.map((option) => option.trim()) : [];
+/** Drops the letters that models put before options, which a shuffle would scramble. */
+function unlettered({ options, modelAnswer }: DraftQuestion): Pick<DraftQuestion, 'options' | 'modelAnswer'> {
   const areLettered = options.length > 0 && options.every((option) => OPTION_LETTER.test(option));
-  const unlettered = (text: string): string => (areLettered ? text.replace(OPTION_LETTER, '') : text);
-  return {
+  const tidy = (text: string): string => (areLettered ? text.replace(OPTION_LETTER, '') : text).trim();
+  return { options: options.map(tidy), modelAnswer: tidy(modelAnswer) };
+}
+
+/** Trims every text, and points the key at the answer: models miscount places more often than they miscopy. */
+export function tidyQuestion(question: DraftQuestion): DraftQuestion {
+  const { options, modelAnswer } = unlettered(question);
+  const texts = {
     kind: question.kind,
     prompt: question.prompt.trim(),
-    options: options.map(unlettered),
-    correctIndex: question.kind === 'mcq' ? question.correctIndex : null,
-    modelAnswer: unlettered(question.modelAnswer.trim()),
     reason: question.reason.trim(),
+    modelAnswer,
   };
+  if (question.kind === 'written') return { ...texts, options: [], correctIndex: null };
+  return { ...texts, options, correctIndex: options.findIndex((option) => sameAnswer(option, modelAnswer)) };
 }
 
 export function isSound({

@@ -25,6 +25,7 @@ export function plainAnswer(answer: string): string {
   );
 }
 
+const UNKNOWN = /^\p{L}=/u;
 const FRACTION = /^(?:(\d+) )?(\d+)\/(\d+)$/;
 const DECIMAL = /^\d*[.,]?\d+$/;
 // "1,250" is over a thousand in London and under two in Paris, and "1.250" the other way round.
@@ -32,7 +33,7 @@ const DEPENDS_ON_COUNTRY = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
 /** The value of an answer that is one number and nothing else, such as `x = 3/4`. Otherwise null. */
 export function numberIn(answer: string): number | null {
-  const signed = plainAnswer(answer).replace(/^\p{L}=/u, '');
+  const signed = plainAnswer(answer).replace(UNKNOWN, '');
   const sign = signed.startsWith('-') ? -1 : 1;
   const digits = signed.replace(/^[-+]/, '');
 
@@ -45,8 +46,8 @@ export function numberIn(answer: string): number | null {
 }
 
 // Symbols keep their case: CO is not Co, and the genotype Aa is not aa.
-const WORD = /\p{L}{3,}/gu;
-const isSymbol = (word: string): boolean => /\p{Ll}\p{Lu}/u.test(word);
+const WORD = /\\?\p{L}{3,}/gu;
+const isSymbol = (word: string): boolean => /^\\|\p{Ll}\p{Lu}/u.test(word);
 
 export function sameWording(a: string, b: string): boolean {
   const fold = (text: string): string =>
@@ -56,6 +57,8 @@ export function sameWording(a: string, b: string): boolean {
 
 /** Whether two answers are surely the same. Where this says no, they may still mean the same. */
 export function sameAnswer(a: string, b: string): boolean {
+  const unknowns = [a, b].flatMap((answer) => plainAnswer(answer).toLowerCase().match(UNKNOWN) ?? []);
+  if (new Set(unknowns).size > 1) return false;
   const value = numberIn(a);
   return sameWording(a, b) || (value !== null && value === numberIn(b));
 }

@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit';
 import type { ModelSettings } from '../model-settings';
 import type { FollowUpRequest } from '../study-model';
 import { estimateTokens, fitTexts, roomFor } from './budget';
@@ -9,24 +10,23 @@ Answer the latest question in a few sentences, reasons first, without repeating 
 Use Markdown, with formulas in LaTeX between $ signs.`;
 
 const REPLY_TOKENS = 1200;
-// The last question and its answer, and the new question.
-const RECENT_MESSAGES = 3;
 
 /** When a thread outgrows the context, its older messages are shortened most, and none is left out. */
 export function followUpPrompt(
   { lesson, thread, question }: FollowUpRequest,
   settings: ModelSettings,
 ): Prompt {
-  const messages = [...thread.flatMap((turn) => [turn.question, turn.answerMarkdown]), question].map(defused);
   const room = roomFor(REPLY_TOKENS, settings);
   const background = taggedLesson(lesson, room / 3);
-  const recent = fitTexts(messages.slice(-RECENT_MESSAGES), room / 3);
+  const asked = fitTexts([question], room / 5);
+  const earlier = thread.flatMap((turn) => [turn.question, turn.answerMarkdown]);
+  const lastTurn = fitTexts(earlier.slice(-2), room / 5);
   const older = fitTexts(
-    messages.slice(0, -RECENT_MESSAGES),
-    room - estimateTokens(background + recent.join('')),
+    earlier.slice(0, -2),
+    room - sumBy([background, ...lastTurn, ...asked], estimateTokens),
   );
 
-  const turns = [...older, ...recent].map((message, index): Turn => ({
+  const turns = [...older, ...lastTurn, ...asked].map(defused).map((message, index): Turn => ({
     role: index % 2 === 0 ? 'user' : 'assistant',
     content: index === 0 ? paragraphs(background, message) : message,
   }));

@@ -31,7 +31,7 @@ export const LANGUAGE_NAMES: Record<Language, string> = {
   'zh-Hans': 'Simplified Chinese (简体中文)',
 };
 
-const TAGS = [
+export const TAGS = [
   'page',
   'problem',
   'request',

@@ -13,7 +13,7 @@ export function readingPrompt(photo: Buffer, hasLooped: boolean): Prompt {
   return {
     instructions: READING_RULES,
     photos: [photo],
-    text: 'Transcribe the text in this image.',
+    text: 'Write out every line of text on this page, exactly as written.',
     replyTokens: 3000,
     temperature: 0,
     // A penalty breaks a loop, but also discourages what a page really repeats. So it is a second resort.

@@ -1,6 +1,8 @@
 import { uniq } from 'es-toolkit';
+import { TAGS } from '../prompts/prompt';
 import { type Section, sectionsOf } from './markers';
 import { unfenced } from './reply-text';
+import { STATED_ANSWER } from './stated-answer';
 
 /** Each text is empty where the reply does not have that part. */
 export interface LessonParts {
@@ -13,16 +15,8 @@ export interface LessonParts {
   isBodyMarked: boolean;
 }
 
-// Ways in which models state the result in the body out of habit, with no marker.
-const SENTENCE_SO_FAR = String.raw`(?<=^|\n|[.!?] |。)(?:(?![.!?] |。).){0,200}?`;
-const STATED_ANSWER = new RegExp(
-  [
-    String.raw`\$\$[^$]*\\boxed[^$]*\$*`,
-    String.raw`\\\[(?:(?!\\\])[^])*\\boxed[^]*?(?:\\\]|$)`,
-    String.raw`${SENTENCE_SO_FAR}(?:\\boxed|the (?:final|correct) answer is|the answer is(?=:| [-\d$*\\]| \w ?=))[:\s]*.*(?:\n.+)*`,
-  ].join('|'),
-  'gi',
-);
+// Small models repeat the material, tags and all.
+const ECHOED_MATERIAL = new RegExp(`^<(${TAGS.join('|')})>(?:[^]*?</\\1>)?`);
 
 /** Splits a section's text at the first `separator` after its first word. */
 function splitOnce(text: string, separator: string): [first: string, rest: string] {
@@ -37,9 +31,9 @@ function textOf({ label, text }: Section): string {
 }
 
 export function lessonPartsOf(reply: string): LessonParts {
-  const sections = sectionsOf(unfenced(reply.replaceAll('\r\n', '\n')));
+  const sections = sectionsOf(unfenced(reply.replaceAll('\r\n', '\n')).replace(ECHOED_MATERIAL, ''));
   const lines = { title: '', subject: '', verdict: '' };
-  let answers: string[] = [];
+  const answers = { asAsked: [] as string[], others: [] as string[] };
   let body = '';
   let isBodyMarked = false;
 
@@ -54,7 +48,7 @@ export function lessonPartsOf(reply: string): LessonParts {
     if (marker === 'answer') {
       // Only a closing answer runs on. After any other, the lesson resumes with the next paragraph.
       const [answer, rest] = isLastOfItsKind && !isBeforeBody ? [text.trim(), ''] : splitOnce(text, '\n\n');
-      answers = isAsAsked ? [answer] : [...answers, answer];
+      answers[isAsAsked ? 'asAsked' : 'others'].push(answer);
       body += rest;
     } else if (marker === 'method' && (isAsAsked || isBeforeBody)) {
       body += text;
@@ -72,6 +66,9 @@ export function lessonPartsOf(reply: string): LessonParts {
     }
   }
 
+  const surestAnswers = [answers.asAsked, answers.others, body.match(STATED_ANSWER) ?? []].find((found) =>
+    found.some(Boolean),
+  );
   return {
     ...lines,
     body: body
@@ -79,7 +76,9 @@ export function lessonPartsOf(reply: string): LessonParts {
       .replace(/\n{3,}/g, '\n\n')
       .trim()
       .replace(/\n+-{3,}$/, ''),
-    answer: uniq(answers).join('\n\n').trim() || (body.match(STATED_ANSWER) ?? []).join('\n\n').trim(),
+    answer: uniq(surestAnswers ?? [])
+      .join('\n\n')
+      .trim(),
     isBodyMarked,
   };
 }

@@ -9,9 +9,11 @@ import { asTitle } from './title';
 const LONGEST_BARE_ANSWER = 100;
 const SHORTEST_METHOD = 25;
 
+// Not a lone letter or a TeX command, which a bare result has too.
+const WORD = /(?<![\\\p{L}])\p{L}{2}/u;
 const HALF_TAG = /<\/?[a-z]*$/;
 const NO_ANSWER = /^[\s*_([]*(?:NONE|None|N\/A)[\s*_.)\]]*$/;
-const WRONG = /wrong|incorre|not |falsch|faux|fausse|errad|nicht |不正|誤|間違|错|틀|오답/;
+const WRONG = /wrong|incorre|part|not |falsch|faux|fausse|errad|nicht |不正|誤|間違|错|틀|오답/;
 const RIGHT = /right|correc?t|richtig|juste|cert[ao]|正|对|맞|정답/;
 
 function draftOf({ title, subject, body }: LessonParts, spareTitle: string): LessonDraft {
@@ -23,14 +25,16 @@ function answerOf({ answer }: LessonParts): string | null {
 }
 
 function verdictOf({ verdict }: LessonParts): Verdict | null {
-  if (WRONG.test(foldForSearch(verdict))) return 'wrong';
-  return RIGHT.test(foldForSearch(verdict)) ? 'right' : null;
+  // What follows the first clause may well say that the other steps are right.
+  const [clause = ''] = foldForSearch(verdict).split(/[,.;(、。]| [-–—] /);
+  if (WRONG.test(clause)) return 'wrong';
+  return RIGHT.test(clause) ? 'right' : null;
 }
 
 /** What may be shown of a lesson that is still being written. */
 export function lessonDraftFrom(replySoFar: string, spareTitle: string): LessonDraft {
   const parts = lessonPartsOf(withoutHalfMarker(replySoFar.replace(HALF_TAG, '')));
-  const isMethod = parts.isBodyMarked || parts.body.length > LONGEST_BARE_ANSWER;
+  const isMethod = (parts.isBodyMarked && WORD.test(parts.body)) || parts.body.length > LONGEST_BARE_ANSWER;
   return draftOf({ ...parts, body: isMethod ? parts.body : '' }, spareTitle);
 }
 

@@ -38,8 +38,13 @@ const OPENING = new RegExp(LINE_OPENING, 'iu');
 const CAPITALS_WITHIN_LINE =
   /(?<=[\p{L}\p{N},;)"]) (?<!FINAL |CORRECT )(?=\**(?:TITLE|SUBJECT|VERDICT|(?:FINAL |CORRECT )?ANSWER)\**[:：])/gu;
 
+// A model that is shown material in tags may reply in tags.
+const MARKER_TAG = /^<(method|title(?=>\n)|subject|verdict|answer)>([^]*?)(?:<\/\1>|(?![^]))/gm;
+
 export function sectionsOf(reply: string): Section[] {
-  const text = reply.replace(CAPITALS_WITHIN_LINE, '\n');
+  const text = reply
+    .replace(MARKER_TAG, (_, word: string, inside: string) => `${word.toUpperCase()}: ${inside}`)
+    .replace(CAPITALS_WITHIN_LINE, '\n');
   const labels = [...text.matchAll(LABEL)];
   const marked = labels.map((match, index): Section => {
     const [label, ...words] = match;
