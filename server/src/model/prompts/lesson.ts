@@ -18,9 +18,9 @@ const MODES: Record<Mode, string> = {
 
 // A prompt that ends on its task is followed, where one that ends on a rule is often echoed.
 const TASKS: Record<Mode, string> = {
-  explain: 'Explain this step by step',
-  check: 'Check the attempt step by step, and say whether it is right or wrong',
-  coach: 'Explain how a parent can teach this to a child',
+  explain: 'Explain the homework above to the learner',
+  check: 'Check the attempt above step by step, and say whether it is right or wrong',
+  coach: 'Explain how a parent can teach the homework above to a child',
 };
 
 const LEVELS: Record<Level, { style: string; replyTokens: number }> = {

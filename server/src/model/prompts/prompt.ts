@@ -45,7 +45,7 @@ export const TAGS = [
 
 // Our own tags, and the control tokens of chat templates, such as <|im_end|> and <end_of_turn>.
 const TAG_OPENING = new RegExp(
-  `[<＜](?=[\\s/]{0,8}(?:${TAGS.join('|')}|think|image)\\b|[|｜][^\\s|｜]+[|｜]>|\\w*_\\w*>)`,
+  `[<＜](?=[\\s/]{0,8}(?:${TAGS.join('|')}|think|image)\\b|[|｜][^\\s|｜]+[|｜]>|[a-z]*_\\w*>)`,
   'gi',
 );
 

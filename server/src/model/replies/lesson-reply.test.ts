@@ -47,9 +47,7 @@ describe.each([
 describe.each([
   ' So the answer is 47.',
   '\n\nTherefore, the final answer is:\n\n$$x = 47$$',
-  '\n\n$$\n\\boxed{47}\n$$',
-  '\n\n\\[ x = \\boxed{47} \\]',
-  ' We get $\\boxed{47}$.',
+  ' The final answer is $\\boxed{47}$.',
   '\n3. **Answer:** 47',
 ])('the ending %j', (ending) => {
   const reply = `METHOD: ${BODY}${ending}`;
@@ -71,6 +69,17 @@ test.each([
   'Plan the essay first.\nTitle: name your claim\nOpening: one vivid fact',
 ])('the look-alike %j stays in the body', (body) => {
   expect(parse(`METHOD: ${body}\nTITLE: Skills\nSUBJECT: English\nANSWER: NONE`).bodyMarkdown).toBe(body);
+});
+
+test('a boxed result moves to the answer, and leaves its formula whole', () => {
+  expect(parse(`METHOD: ${BODY} $x = \\boxed{\\frac{\\sqrt{2}}{7}}$`)).toMatchObject({
+    bodyMarkdown: `${BODY} $x = \\boxed{?}$`,
+    answerMarkdown: '$\\frac{\\sqrt{2}}{7}$',
+  });
+});
+
+test('a boxed result never shows in a draft', () => {
+  expect(draftsOf(`METHOD: ${BODY} $x = \\boxed{\\frac{\\sqrt{4}}{4}}$`).join()).not.toContain('4');
 });
 
 test('the lesson resumes after the answer to one of its parts', () => {
@@ -133,4 +142,14 @@ test('a title never passes 80 characters', () => {
       expect(countCharacters(titleFromMaterial(aLessonRequest({ note })))).toBeLessThanOrEqual(80);
     }),
   );
+});
+
+test('an answer inside a list of questions does not swallow the next question', () => {
+  const reply = 'METHOD:\n1. What was done to x?\nAnswer: doubled\n2. What undoes that?\nANSWER: 4';
+  expect(parse(reply).bodyMarkdown).toContain('What undoes that?');
+});
+
+test('a look-alike inside the answer stays in the answer', () => {
+  const reply = `METHOD: ${BODY}\nSUBJECT: English\nANSWER:\nSubject: the dog\nVerb: barks`;
+  expect(parse(reply).answerMarkdown).toBe('Subject: the dog\nVerb: barks');
 });

@@ -14,14 +14,9 @@ const WORDS: [Marker, string][] = [
   ['title', 'title|título|titre|titel|タイトル|제목|标题'],
   ['subject', 'subject|asignatura|materia|matière|fach|matéria|disciplina|教科|科目|과목|学科'],
   ['verdict', 'verdict|veredicto|veredito|urteil|判定|판정'],
-  [
-    'answer',
-    'answer|answers|final answer|final answers|correct answer|respuesta|respuesta final|réponse|réponse finale',
-  ],
-  [
-    'answer',
-    'antwort|endgültige antwort|endergebnis|resposta|resposta final|答え|最終的な答え|답|정답|최종 답|答案|最终答案',
-  ],
+  ['answer', 'answer|answers|final answer|final answers|correct answer'],
+  ['answer', 'respuesta|respuesta final|réponse|réponse finale|resposta|resposta final'],
+  ['answer', 'antwort|endgültige antwort|endergebnis|答え|最終的な答え|답|정답|최종 답|答案|最终答案'],
 ];
 const MARKER_OF = new Map(WORDS.flatMap(([marker, words]) => words.split('|').map((word) => [word, marker])));
 
@@ -39,7 +34,7 @@ const CAPITALS_WITHIN_LINE =
   /(?<=[\p{L}\p{N},;)"]) (?<!FINAL |CORRECT )(?=\**(?:TITLE|SUBJECT|VERDICT|(?:FINAL |CORRECT )?ANSWER)\**[:：])/gu;
 
 // A model that is shown material in tags may reply in tags.
-const MARKER_TAG = /^<(method|title(?=>\n)|subject|verdict|answer)>([^]*?)(?:<\/\1>|(?![^]))/gm;
+const MARKER_TAG = /^<(method|title(?=>$)|subject|verdict|answer)>([^]*?)(?:<\/\1>|(?![^]))/gm;
 
 export function sectionsOf(reply: string): Section[] {
   const text = reply

@@ -1,17 +1,20 @@
-const SENTENCE_START = String.raw`(?<=^|\n|[.!?:] |。)`;
-// A line that ends in a colon has its value in the paragraph below.
-const TO_END_OF_VALUE = String.raw`(?::?\s*\n.+(?:\n.+)*|.*)`;
+// Out of habit, models state the result in the body and with no marker: in a box, or in a set phrase.
 
-const BOXED_BETWEEN_DOLLARS = String.raw`\$\$[^$]*\\boxed[^$]*\$*`;
-const BOXED_BETWEEN_BRACKETS = String.raw`\\\[(?:(?!\\\])[^])*\\boxed[^]*?(?:\\\]|$)`;
-const BOXED_IN_SENTENCE = String.raw`${SENTENCE_START}(?:(?![.!?] |。).){0,200}\\boxed.*`;
+// Braces nest up to three deep, and are still open while the value is being written.
+const BOXED = /\\boxed\s*\{((?:[^{}]|\{(?:[^{}]|\{(?:[^{}]|\{[^{}]*(?:\}|$))*(?:\}|$))*(?:\}|$))*)(?:\}|$)/g;
 
+const SENTENCE_START = String.raw`(?<=^|\n|[.!?:] |。)(?:- )?(?:(?:so|thus|hence|therefore),? )?`;
 // "The answer is found by dividing" is still method, so a value has to follow.
 const ANSWER_IS = String.raw`the (?:answer|final (?:answer|result|solution)) is(?=:|\s[-\d$*\\]| \w ?=)|the correct answer is`;
-const ANNOUNCED = String.raw`${SENTENCE_START}(?:(?:so|thus|hence|therefore),? )?(?:${ANSWER_IS})${TO_END_OF_VALUE}`;
+// A line that ends there has its value in the paragraph below.
+const VALUE = String.raw`:?\s*\n.+(?:\n.+)*|.*`;
+const ANNOUNCED = new RegExp(`${SENTENCE_START}(?:${ANSWER_IS})(?:${VALUE})`, 'gi');
 
-/** The ways in which models state the result out of habit, in the body and with no marker. */
-export const STATED_ANSWER = new RegExp(
-  [BOXED_BETWEEN_DOLLARS, BOXED_BETWEEN_BRACKETS, BOXED_IN_SENTENCE, ANNOUNCED].join('|'),
-  'gi',
-);
+export function answersStatedIn(body: string): string[] {
+  return body.match(ANNOUNCED) ?? [...body.matchAll(BOXED)].map(([, value = '']) => `$${value.trim()}$`);
+}
+
+/** A box is emptied and not removed, so that the formula around it stays whole. */
+export function withoutStatedAnswers(body: string): string {
+  return body.replace(ANNOUNCED, '').replace(BOXED, '\\boxed{?}');
+}
