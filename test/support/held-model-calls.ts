@@ -21,7 +21,7 @@ export function holdNextCall(model: StudyModel, method: keyof StudyModel): Promi
   const finish = (): void => release.resolve(undefined);
   onTestFinished(finish);
 
-  async function held(request: unknown, call: ModelCall, write: HeldCall['write']): Promise<never> {
+  async function held(request: unknown, call: ModelCall, write: HeldCall['write']) {
     const { signal } = call;
     signal.addEventListener('abort', () => release.reject(signal.reason));
     made.resolve({ request, signal, write, finish, fail: () => release.reject(new ModelFailure('Down')) });

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { startHeldRun } from '../../../test/support/held-model-calls';
 import { createHttpClient, outcomeOf, race } from '../../../test/support/http-client';
 import { pagePhoto } from '../../../test/support/page-images';
 import { serverForFile } from '../../../test/support/server-for-file';
 import { signIn } from '../../../test/support/test-learner';
+import { ModelFailure } from '../model/study-model';
 
 const server = await serverForFile({
   rateLimits: {
@@ -12,6 +13,8 @@ const server = await serverForFile({
     freeEarlyReadings: 1,
     uploads: 2,
     followUps: 1,
+    quizzes: 1,
+    gradings: 1,
     smallRecords: 2,
     codesPerNetwork: 30,
   },
@@ -57,6 +60,28 @@ test('follow-ups are limited', async () => {
   const learner = await signIn(server);
   const { id } = await learner.explain();
   expect(await race(2, () => learner.followUp(id))).toEqual({ accepted: 1, rate_limited: 1 });
+});
+
+test('restarting a failed quiz is limited', async () => {
+  vi.spyOn(server.model, 'quiz').mockRejectedValue(new ModelFailure('Down'));
+  const learner = await signIn(server);
+  const { id } = await learner.explain();
+  await learner.quiz(id);
+  expect(await outcomeOf(learner.quiz(id))).toBe('rate_limited');
+});
+
+test('written answers are limited', async () => {
+  const learner = await signIn(server);
+  const { explanationId, questions } = await learner.quiz((await learner.explain()).id);
+  const written = questions.filter(({ kind }) => kind === 'written');
+  const answer = (index) =>
+    learner.post('/grade', {
+      explanationId,
+      questionId: written[index].id,
+      answer: '12',
+      at: server.clock.now(),
+    });
+  expect(await race(2, answer)).toEqual({ accepted: 1, rate_limited: 1 });
 });
 
 test('repeats of one write count once', async () => {

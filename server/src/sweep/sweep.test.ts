@@ -4,9 +4,9 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 import { beforeEach, expect, test, vi } from 'vitest';
-import { failNextCall, startHeldRun } from '../../../test/support/held-model-calls';
+import { failNextCall, holdNextCall, startHeldRun } from '../../../test/support/held-model-calls';
 import { blankPhoto, pagePhoto } from '../../../test/support/page-images';
-import { eventually, serverForFile } from '../../../test/support/server-for-file';
+import { serverForFile } from '../../../test/support/server-for-file';
 import { filesOf, tablesHolding } from '../../../test/support/stored-data';
 import { signIn } from '../../../test/support/test-learner';
 import { keyedHash } from '../auth/keyed-hash';
@@ -38,15 +38,19 @@ test('a run that is only slow goes on', async () => {
   expect(await learner.settled(id)).toMatchObject({ status: 'done' });
 });
 
-test.each(['followUp', 'quiz'])('a stuck %s fails', async (work) => {
-  const hanging = vi
-    .spyOn(server.model, work)
-    .mockImplementation((_, { signal }) => setTimeout(60_000, null, { signal }));
-  const { id } = await learner.explain({ typedText: work });
-  const waiting = learner[work](id);
-  await eventually(() => expect(hanging.mock.lastCall[0].lesson.material).toBe(work));
+test('a stuck follow-up fails', async () => {
+  const nextCall = holdNextCall(server.model, 'followUp');
+  const waiting = learner.followUp((await learner.explain()).id);
+  await nextCall;
   await sweepAfter({ minutes: 31 });
   expect(await waiting).toMatchObject({ status: 'failed' });
+});
+
+test('a stuck quiz fails', async () => {
+  vi.spyOn(server.model, 'quiz').mockImplementation((_, { signal }) => setTimeout(60_000, null, { signal }));
+  const { explanationId } = await learner.post('/quiz', { explanationId: (await learner.explain()).id });
+  await sweepAfter({ minutes: 31 });
+  expect(await learner.get(`/explanations/${explanationId}/quiz`)).toMatchObject({ status: 'failed' });
 });
 
 test('within an hour, an unused upload is removed and a used one stays', async () => {
