@@ -6,6 +6,5 @@ export default function devConfig(): ExpoConfig {
   return {
     ...baseConfig('../app/assets'),
     platforms: ['ios', 'android', 'web'],
-    extra: { apiPort: process.env.PORT || '3000' },
   };
 }

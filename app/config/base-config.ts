@@ -3,6 +3,7 @@ import type { ExpoConfig } from 'expo/config';
 import { TRANSLATIONS } from '../src/i18n/translations';
 import { palettes } from '../src/ui/palettes';
 import { withAndroidStorage } from './android-storage';
+import { withoutPush } from './ios-extras';
 
 const APP_ID = 'app.homeworkexplanation';
 
@@ -12,7 +13,7 @@ const permissionTexts = mapValues(TRANSLATIONS, ({ permissions }) => ({
 
 /** What the release app and the development build share. `assets` is the path from the project to the icons. */
 export function baseConfig(assets: string): ExpoConfig {
-  return withAndroidStorage({
+  const config: ExpoConfig = {
     name: 'Homework Explanation',
     slug: 'homework-explanation',
     version: '0.1.0',
@@ -49,5 +50,6 @@ export function baseConfig(assets: string): ExpoConfig {
         },
       ],
     ],
-  });
+  };
+  return withoutPush(withAndroidStorage(config));
 }

@@ -1,7 +1,8 @@
-import Constants from 'expo-constants';
 import type { Device } from '../../app/src/device/device';
 
-/** The dev server runs on the same machine as Metro. */
+declare const process: { env: { EXPO_PUBLIC_API_PORT: string } };
+
+/** The dev server runs on the same machine as Metro, which is told its port. */
 export function devServerOn(metroHost: string): Device['server'] {
-  return { baseURL: `http://${metroHost}:${Constants.expoConfig?.extra?.apiPort}` };
+  return { baseURL: `http://${metroHost}:${process.env.EXPO_PUBLIC_API_PORT}` };
 }

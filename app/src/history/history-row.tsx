@@ -17,7 +17,7 @@ const STATE_ICONS: Record<HistoryItem['state'], ReactElement> = {
   done: <Icon name="document-text-outline" color="inkSoft" />,
 };
 
-export function HistoryRow({ item }: { item: HistoryItem }): ReactElement {
+export function HistoryRow({ item, disabled }: { item: HistoryItem; disabled?: boolean }): ReactElement {
   const { t } = useTranslation();
   const navigation = useStack();
   const deleteExplanation = useDeleteExplanation();
@@ -37,9 +37,10 @@ export function HistoryRow({ item }: { item: HistoryItem }): ReactElement {
       detail={details[item.state]}
       spokenExtra={item.bookmarked ? t('history.bookmarked') : undefined}
       leading={item.bookmarked ? <Icon name="bookmark" color="accent" /> : STATE_ICONS[item.state]}
+      disabled={disabled}
       onPress={() => navigation.navigate('Result', { explanationId: item.id })}
       accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
-      onAccessibilityAction={() => deleteExplanation(item.id)}
+      onAccessibilityAction={() => void deleteExplanation(item.id)}
     />
   );
 }

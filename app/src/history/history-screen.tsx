@@ -11,9 +11,7 @@ import { Column } from '../ui/stack';
 import { Text } from '../ui/text';
 import { TextField } from '../ui/text-field';
 import { space } from '../ui/theme';
-import { HistoryRow } from './history-row';
-import { SwipeToDelete } from './swipe-to-delete';
-import { useDeleteExplanation } from './use-delete-explanation';
+import { SwipeableRow } from './swipeable-row';
 import { useHistory } from './use-history';
 import { useSearch } from './use-search';
 
@@ -22,18 +20,13 @@ export function HistoryScreen(): ReactElement {
   const [typed, setTyped] = useState('');
   const [onlyBookmarks, setOnlyBookmarks] = useState(false);
   const search = useSearch(useHistory(), useDeferredValue(typed), onlyBookmarks);
-  const deleteExplanation = useDeleteExplanation();
 
   return (
     <List
       data={search.found}
       onEndReached={search.loadMore}
-      renderItem={({ item }) => (
-        // The key keeps a recycled row from showing another item already swiped open.
-        <SwipeToDelete key={item.id} onDelete={() => deleteExplanation(item.id)}>
-          <HistoryRow item={item} />
-        </SwipeToDelete>
-      )}
+      // The key keeps a recycled row from showing another item already swiped open.
+      renderItem={({ item }) => <SwipeableRow key={item.id} item={item} />}
       ListHeaderComponent={
         <Column gap="md" style={{ paddingVertical: space.sm }}>
           <TextField

@@ -108,6 +108,7 @@ export const de: Translation = {
     willSendHint: 'Alles ist auf diesem Handy gespeichert. Du kannst die App schließen.',
     waiting: 'Wartet aufs Senden',
     getMore: 'Mehr Tickets holen',
+    unreadableTitle: 'Noch ein Versuch',
     unreadable: 'Das war nicht lesbar. Fotografiere mit mehr Licht oder schneide enger zu.',
     retake: 'Neues Foto',
     editInstead: 'Text ändern und senden',

@@ -20,7 +20,7 @@ export const en = {
   sync: {
     undone: 'A change was undone',
     notStored: "Couldn't save on this phone",
-    notOpened: "Couldn't open your notebook",
+    notOpened: "Couldn't open your saved work",
     freeSpace: 'Free some storage space, then try again.',
   },
   permissions: {
@@ -28,7 +28,7 @@ export const en = {
     photos: 'Your photos are opened so that you can choose a page to have explained.',
   },
   signIn: {
-    promise: 'Photograph a page. Learn the method, not only the answer.',
+    promise: 'Learn the method, not only the answer.',
     expired: 'Please sign in again. Your unsent work is kept.',
     email: 'Email address',
     malformedEmail: 'Enter a full address, such as name@example.com.',
@@ -103,6 +103,7 @@ export const en = {
     willSendHint: 'It is saved on this phone, so you can close the app.',
     waiting: 'Waiting to be sent',
     getMore: 'Get more runs',
+    unreadableTitle: 'One more try',
     unreadable: "Couldn't read this. Retake with better light or crop closer.",
     retake: 'Retake',
     editInstead: 'Edit this text and run it',
@@ -147,7 +148,7 @@ export const en = {
     title: 'Edit text',
     hint: 'Mend anything that was misread. The original stays as it is.',
     field: 'Text to explain',
-    submit: 'Re-run for 1 run',
+    submit: 'Re-run (costs 1 run)',
   },
   followUps: {
     title: 'Follow-ups',
@@ -202,7 +203,7 @@ export const en = {
     working: 'Being explained…',
     failed: 'Failed. Open it to retry.',
     empty: 'Nothing here yet',
-    emptyHint: 'Every page that you have explained is kept here.',
+    emptyHint: 'Capture a page or type a question. Its explanation is kept here.',
     noMatch: 'Nothing found',
     noMatchHint: 'Try another word, or fewer words.',
     noBookmarks: 'No bookmarks yet',
@@ -312,7 +313,7 @@ export const en = {
     photos: 'The free plan reads one photo at a time. Premium reads {{premium}} together.',
     highPrecision: 'High-Precision reads and explains with a larger model, which solves the problem twice.',
     followUps: 'The free plan has {{free}} follow-ups for each explanation. Premium has {{premium}}.',
-    books: 'On the free plan, your first {{free}} books take pages. Premium has no limit.',
+    books: 'The free plan lets you fill {{free}} books. Premium has no limit.',
     pages: 'A book on the free plan holds {{free}} pages. Premium has no limit.',
   },
   premium: {
@@ -320,7 +321,7 @@ export const en = {
     go: 'Go Premium',
     headline: 'Study without counting runs',
     benefits: {
-      runs: 'No ads and no daily allowance, up to a fair-use ceiling of {{limit}} runs a day',
+      runs: 'No ads, and runs up to a fair-use ceiling of {{limit}} a day',
       highPrecision: 'High-Precision, with a larger model',
       input: '{{photos}} photos at once, and {{characters}} typed characters',
       followUps: '{{limit}} follow-ups for each explanation',

@@ -108,6 +108,7 @@ export const es: Translation = {
     willSendHint: 'Está guardado en este teléfono, así que puedes cerrar la app.',
     waiting: 'Pendiente de envío',
     getMore: 'Conseguir más créditos',
+    unreadableTitle: 'Un intento más',
     unreadable: 'No se pudo leer. Repite la foto con más luz o recórtala más.',
     retake: 'Repetir foto',
     editInstead: 'Editar el texto y enviarlo',

@@ -108,6 +108,7 @@ export const fr: Translation = {
     willSendHint: 'Tout est enregistré sur ce téléphone, tu peux fermer l’appli.',
     waiting: 'En attente d’envoi',
     getMore: 'Obtenir des crédits',
+    unreadableTitle: 'Encore un essai',
     unreadable: 'Lecture impossible. Reprends la photo avec plus de lumière ou recadre de plus près.',
     retake: 'Reprendre la photo',
     editInstead: 'Modifier et envoyer',
@@ -147,7 +148,7 @@ export const fr: Translation = {
     keep: 'À garder',
     bookmark: 'Ajouter aux favoris',
     removeBookmark: 'Retirer des favoris',
-    delete: 'Supprimer du journal',
+    delete: 'Supprimer de l’historique',
   },
   editText: {
     title: 'Modifier le texte',
@@ -194,7 +195,7 @@ export const fr: Translation = {
     onRetry: 'Nouvel essai : {{grade}}',
   },
   history: {
-    title: 'Journal',
+    title: 'Historique',
     search: 'Rechercher',
     searchHint: 'Titres, questions, explications',
     clearSearch: 'Effacer la recherche',
@@ -254,7 +255,7 @@ export const fr: Translation = {
     nextPage: 'Page suivante',
     delete: 'Supprimer le cahier',
     deleteTitle: 'Supprimer ce cahier ?',
-    deleteMessage: 'Ses explications restent dans ton journal.',
+    deleteMessage: 'Ses explications restent dans ton historique.',
   },
   pdf: {
     contents: 'Sommaire',

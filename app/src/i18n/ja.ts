@@ -105,6 +105,7 @@ export const ja: OneFormTranslation = {
     willSendHint: 'このスマホに保存したので、アプリを閉じても大丈夫です。',
     waiting: '送信待ち',
     getMore: 'チケットを増やす',
+    unreadableTitle: 'もう一度撮ってみましょう',
     unreadable: '読み取れませんでした。明るく撮り直すか、範囲をしぼってください。',
     retake: '撮り直す',
     editInstead: '文章を直して送信',

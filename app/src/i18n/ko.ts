@@ -105,6 +105,7 @@ export const ko: OneFormTranslation = {
     willSendHint: '휴대폰에 저장했으니 앱을 닫아도 돼요.',
     waiting: '전송 대기 중',
     getMore: '이용권 더 받기',
+    unreadableTitle: '한 번 더 찍어 볼까요?',
     unreadable: '읽지 못했어요. 밝은 곳에서 다시 찍거나 더 좁게 잘라 주세요.',
     retake: '다시 찍기',
     editInstead: '글을 고쳐서 보내기',

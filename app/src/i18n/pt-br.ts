@@ -105,6 +105,7 @@ export const ptBR: Translation = {
     willSendHint: 'A pergunta está salva neste celular, então você pode fechar o app.',
     waiting: 'Aguardando envio',
     getMore: 'Obter mais créditos',
+    unreadableTitle: 'Mais uma tentativa',
     unreadable: 'Não deu para ler. Tire outra foto com mais luz ou recorte mais de perto.',
     retake: 'Tirar outra foto',
     editInstead: 'Editar o texto e enviar',

@@ -105,6 +105,7 @@ export const zhHans: OneFormTranslation = {
     willSendHint: '已保存在这部手机上，可以关闭应用。',
     waiting: '等待发送',
     getMore: '获取更多次数',
+    unreadableTitle: '再拍一次吧',
     unreadable: '没能看清。请在光线更好的地方重拍，或缩小裁剪范围。',
     retake: '重拍',
     editInstead: '修改文字后提交',

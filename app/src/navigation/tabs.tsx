@@ -35,7 +35,7 @@ export function Tabs({ navigation }: ScreenProps<'Tabs'>): ReactElement {
           />
         ),
         tabBarStyle: { height: BAR_HEIGHT + insets.bottom, backgroundColor: colors.sheet },
-        tabBarLabelStyle: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
+        tabBarLabelStyle: { fontFamily: 'System', fontSize: 12, lineHeight: 16, fontWeight: '600' },
         tabBarInactiveTintColor: colors.inkSoft,
         tabBarIcon: ({ focused }) =>
           focused ? (

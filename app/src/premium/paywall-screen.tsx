@@ -4,6 +4,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../account/use-account';
 import { useIsPremium, useMe } from '../account/use-me';
+import { useFormat } from '../i18n/use-format';
 import type { ScreenProps } from '../navigation/routes';
 import { Button } from '../ui/button';
 import { Loading } from '../ui/loading';
@@ -21,6 +22,7 @@ import { useRestore } from './use-restore';
 export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactElement {
   const { t } = useTranslation();
   const { api, sync, report } = useAccount();
+  const format = useFormat();
   const offers = useOffers();
   const restore = useRestore();
   const status = usePlanStatus();
@@ -28,13 +30,16 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactElem
   const currentPlan = useIsPremium() ? me?.premiumPlan : null;
   const [plan, setPlan] = useState<Plan>(currentPlan ?? 'annual');
   const purchase = useMutation({ mutationFn: () => api.purchase(plan), onSuccess: () => sync.now() });
-  const isOnSale = Boolean(offers.data?.length);
+  const offer = offers.data?.find((candidate) => candidate.plan === plan);
 
   useEffect(() => report('paywall_shown'), [report]);
 
-  const footer = isOnSale && (
+  const footer = offer && (
     <>
       <ProblemNotice error={purchase.error} />
+      <Text variant="small" color="inkSoft" centered>
+        {t(`premium.prices.${plan}`, { price: format.money(offer.price, offer.currency) })}
+      </Text>
       {plan === currentPlan ? (
         <Button label={t('common.done')} onPress={navigation.goBack} />
       ) : (
@@ -62,8 +67,8 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactElem
           <Button label={t('common.tryAgain')} onPress={offers.refetch} />
         </Notice>
       )}
-      {offers.data && !isOnSale && <Notice message={t('problems.purchases_unavailable')} />}
-      {offers.data && isOnSale && <PlanChoice offers={offers.data} chosen={plan} onChoose={setPlan} />}
+      {offers.data?.length === 0 && <Notice message={t('problems.purchases_unavailable')} />}
+      {offers.data && <PlanChoice offers={offers.data} chosen={plan} onChoose={setPlan} />}
     </Screen>
   );
 }

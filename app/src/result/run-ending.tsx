@@ -12,6 +12,7 @@ import { Card } from '../ui/card';
 import { EmptyState, type EmptyStateProps } from '../ui/empty-state';
 import { ProblemNotice } from '../ui/problem-notice';
 import { Screen } from '../ui/screen';
+import { Text } from '../ui/text';
 import { useAnnouncement } from '../ui/use-announcement';
 import { DeleteButton } from './delete-button';
 
@@ -42,7 +43,10 @@ function Unreadable({ explanation }: { explanation: Explanation }): ReactElement
   const { t } = useTranslation();
   const navigation = useStack();
   return (
-    <Ending icon="scan" title={t('run.unreadable')} message={t('run.notCharged')}>
+    <Ending icon="scan" title={t('run.unreadableTitle')} message={t('run.unreadable')}>
+      <Text variant="small" color="inkSoft" centered>
+        {t('run.notCharged')}
+      </Text>
       <Button
         icon="camera-outline"
         label={t('run.retake')}
@@ -84,7 +88,7 @@ function Failed({ runId, wasAnswered }: { runId: string; wasAnswered: boolean })
 }
 
 function Ending(props: EmptyStateProps): ReactElement {
-  useAnnouncement(props.title);
+  useAnnouncement(`${props.title}. ${props.message}`);
   return (
     <Screen>
       <EmptyState {...props} />

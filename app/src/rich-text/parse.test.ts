@@ -146,11 +146,11 @@ describe('odd input', () => {
     '\n',
   ];
 
-  test('generated text never throws', () => {
+  test('generated text never throws', async () => {
     const text = fc.array(fc.oneof(fc.constantFrom(...signs), fc.string({ unit: 'binary' })), {
       size: 'medium',
     });
-    fc.assert(
+    await fc.assert(
       fc.property(text, fc.boolean(), (parts, streaming) => {
         expect(() => parseRichText(parts.join(''), { streaming })).not.toThrow();
       }),

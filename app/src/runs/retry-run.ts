@@ -3,13 +3,14 @@ import { ApiProblem } from '../api/api-problem';
 
 /** Starts a run in the place of a failed one, and gives the id of the explanation to show. */
 export async function retryRun(account: Account, device: AccountDevice, failedId: string): Promise<string> {
-  // A submit that went unanswered may have finished after all. Learn that first, or it is charged twice.
+  // A submit that went unanswered may have arrived after all. Settle that first, or it is charged twice.
+  const unanswered = account.runs.unsent().find((run) => run.id === failedId);
+  if (unanswered) await account.write({ kind: 'cancelRun', explanationId: failedId });
   if (!(await account.sync.now())) throw new ApiProblem('no_answer');
   const synced = account.records.getState().explanations.get(failedId);
   if (synced?.status === 'done') return failedId;
 
   const id = device.newId();
-  const unanswered = account.runs.unsent().find((run) => run.id === failedId);
   if (!unanswered?.submission) {
     await account.runs.start({ id, failedExplanationId: failedId }, synced?.title ?? '');
     return id;

@@ -21,6 +21,7 @@ export const layout = StyleSheet.create({
   shrink: { flexShrink: 1 },
   row: { flexDirection: 'row', alignItems: 'center' },
   wrap: { flexWrap: 'wrap' },
+  untouchable: { pointerEvents: 'none' },
   spread: { justifyContent: 'space-between' },
   center: { alignItems: 'center', justifyContent: 'center' },
   /** In a wrapping row: side by side where there is room, and one under another where there is not. */

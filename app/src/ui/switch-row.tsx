@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Switch, View } from 'react-native';
 import { ListRow } from './list-row';
+import { layout } from './stack';
 import { useColors } from './theme';
 
 interface SwitchRowProps {
@@ -21,7 +22,7 @@ export function SwitchRow({ title, detail, isOn, onChange }: SwitchRowProps): Re
       detail={detail}
       onPress={() => onChange(!isOn)}
       trailing={
-        <View aria-hidden style={{ pointerEvents: 'none' }}>
+        <View aria-hidden style={layout.untouchable}>
           <Switch
             value={isOn}
             trackColor={{ true: colors.accent, false: colors.outline }}

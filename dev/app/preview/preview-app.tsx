@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { createStore } from 'zustand';
 import { App } from '../../../app/src/app';
 import type { Device } from '../../../app/src/device/device';
@@ -49,11 +50,13 @@ const device: Device = {
   now: () => new Date(),
 };
 
+const PHONE_WIDTH = { flex: 1, width: '100%', maxWidth: 440, marginHorizontal: 'auto' } as const;
+
 export default function PreviewApp(): ReactElement {
   return (
-    <>
+    <View style={PHONE_WIDTH}>
       <App device={device} />
       <DialogHost />
-    </>
+    </View>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -7,18 +7,20 @@ import { layout } from '../ui/stack';
 import { Tappable } from '../ui/tappable';
 import { Text } from '../ui/text';
 import { space, useColors } from '../ui/theme';
+import type { HistoryItem } from './history-items';
+import { HistoryRow } from './history-row';
+import { useDeleteExplanation } from './use-delete-explanation';
 
-export function SwipeToDelete({
-  onDelete,
-  children,
-}: {
-  onDelete(): void;
-  children: ReactNode;
-}): ReactElement {
+/** A History row that uncovers Delete when swiped. */
+export function SwipeableRow({ item }: { item: HistoryItem }): ReactElement {
+  const deleteExplanation = useDeleteExplanation();
   const { t } = useTranslation();
   const colors = useColors();
+  const [isOpen, setIsOpen] = useState(false);
   return (
     <Swipeable
+      onSwipeableOpenStartDrag={() => setIsOpen(true)}
+      onSwipeableClose={() => setIsOpen(false)}
       overshootRight={false}
       childrenContainerStyle={{ backgroundColor: colors.paper }}
       renderRightActions={(_progress, _drag, swipeable) => (
@@ -28,7 +30,7 @@ export function SwipeToDelete({
             label={t('common.delete')}
             onPress={() => {
               swipeable.close();
-              onDelete();
+              void deleteExplanation(item.id);
             }}
             style={[
               layout.fill,
@@ -44,7 +46,8 @@ export function SwipeToDelete({
         </View>
       )}
     >
-      {children}
+      {/* A tap on a row that is swiped open closes it, and must not open its explanation too. */}
+      <HistoryRow item={item} disabled={isOpen} />
     </Swipeable>
   );
 }

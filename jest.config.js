@@ -1,0 +1,27 @@
+const ES_MODULES = [
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  'standard-navigation',
+  'expo',
+  '@expo',
+  '@shopify/flash-list',
+  'markdown-it',
+  'get-east-asian-width',
+];
+
+const onPlatform = (platform, testMatch) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: [testMatch],
+  resolver: 'react-native-reanimated/jest/resolver',
+  transformIgnorePatterns: [`/node_modules/(?!${ES_MODULES.join('|')})`, '/@react-native/babel-preset/'],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/screens/setup.ts'],
+});
+
+// Screen tests. The acceptance checks run as both phones, and the rest as one.
+export default {
+  projects: [onPlatform('ios', '**/*.test.tsx'), onPlatform('android', '**/test/acceptance/*.test.tsx')],
+  testTimeout: 90_000,
+};
