@@ -1,7 +1,7 @@
-import { mkdir, readFile, rm } from 'node:fs/promises';
+import { randomUUID } from 'node:crypto';
+import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { PhotoSlot } from '@homework/core';
-import writeFileAtomic from 'write-file-atomic';
 import type { Config } from '../config';
 
 interface Owner {
@@ -29,10 +29,18 @@ export function readPhotoFile(owner: Owner, slot: PhotoSlot): Promise<Buffer> {
   return readFile(photoPath(owner, slot));
 }
 
+/** The photo gets its name only when all of it is on the disk. */
 export async function writePhotoFile(owner: Owner, slot: PhotoSlot, jpeg: Buffer): Promise<void> {
   const path = photoPath(owner, slot);
+  const unfinished = `${path}.${randomUUID()}`;
   await mkdir(dirname(path), { recursive: true });
-  await writeFileAtomic(path, jpeg);
+  try {
+    await writeFile(unfinished, jpeg, { flush: true });
+    await rename(unfinished, path);
+  } catch (error) {
+    await removePath(unfinished);
+    throw error;
+  }
 }
 
 export function removePath(path: string): Promise<void> {
