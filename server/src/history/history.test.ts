@@ -63,6 +63,13 @@ test.each([
   expect(await idsIn({ q })).toEqual([id]);
 });
 
+test('a search for two words finds the entries that hold both, in any order and any part', async () => {
+  const id = await explained({ title: 'Finding an area', bodyMarkdown: 'Split the triangle in two.' });
+  await explained({ title: 'The area of a circle' });
+  await explained({ title: 'Angles in a triangle' });
+  expect(await idsIn({ q: 'triangle area' })).toEqual([id]);
+});
+
 test('a search does not match a word whose pieces lie apart', async () => {
   await explained({ bodyMarkdown: 'A plane and a net.' });
   expect(await idsIn({ q: 'planet' })).toEqual([]);
