@@ -1,5 +1,6 @@
-import { randomBytes } from 'node:crypto';
+import { hash, randomBytes } from 'node:crypto';
 import { PHOTO_LIMITS } from '@homework/core';
+import { sumBy } from 'es-toolkit';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 import { drawPage, pagePhoto } from '../../../test/support/page-images';
@@ -77,6 +78,18 @@ describe('an upload', () => {
   });
 });
 
+/** A grey page with bell-shaped noise, the same each time. */
+async function grainy(page) {
+  const image = drawPage({ width: 900, height: 1200, paper: '#707070', ...page });
+  const { data, info } = await image.greyscale().raw().toBuffer({ resolveWithObject: true });
+  const dice = hash('shake128', 'grain', { outputLength: 4 * data.length, outputEncoding: 'buffer' });
+  const noiseAt = (pixel) => (sumBy([0, 1, 2, 3], (die) => dice[4 * pixel + die]) - 510) / 20;
+  return sharp(
+    data.map((level, pixel) => level + noiseAt(pixel)),
+    { raw: info },
+  );
+}
+
 describe('ink', () => {
   test.each([
     ['a dark screenshot', { paper: '#16181d', ink: '#d8d8d8' }],
@@ -92,6 +105,17 @@ describe('ink', () => {
     ['writing that shows through from the back', { paper: '#f0f0f0', ink: '#eaeaea' }],
   ])('is not found in %s', async (_, page) => {
     expect(await hasInk(drawPage(page))).toBe(false);
+  });
+
+  test('is not found in the grain of a dim photo', async () => {
+    expect(await hasInk(await grainy({ text: '' }))).toBe(false);
+  });
+
+  test.each([
+    ['one short line', { text: '7-2=', ink: '#222' }],
+    ['faint pencil', { text: 'Find the value of y\n'.repeat(8), letterHeight: 48, ink: '#585858' }],
+  ])('is found in a dim, grainy photo of %s', async (_, page) => {
+    expect(await hasInk(await grainy(page))).toBe(true);
   });
 
   test('is not found in a soft shadow', async () => {
