@@ -4,6 +4,7 @@ import type { LearnerTransaction, Scope } from '../account/with-learner';
 import type { Row } from '../db/tables';
 import { dropJobs } from '../jobs/job-table';
 import { notFound, Refusal } from '../refusal';
+import { isRecorded } from '../sync/changes';
 import { captureFolder, photoPath, removePath, writePhotoFile } from './photo-files';
 import type { PreparedPhoto } from './prepare-photo';
 
@@ -34,6 +35,9 @@ export async function storePhoto(
   slot: PhotoSlot,
   photo: PreparedPhoto,
 ): Promise<void> {
+  // A capture is recorded when its last explanation is deleted. A stale phone may still send its photos.
+  if (await isRecorded(tx, 'capture', slot.captureId)) throw notFound();
+
   const { jpeg, digest, hasInk } = photo;
   const present = (await findPhotos(tx, slot.captureId)).find(({ index }) => index === slot.index);
   if (present?.usedByRun) {

@@ -135,7 +135,8 @@ interface Books extends Owned {
 
 interface Changes {
   userId: string;
-  kind: 'explanation' | 'thread' | 'quiz' | 'book' | 'page' | 'mark';
+  /** Sync lists no page or capture. Their rows only keep a late write from bringing one back. */
+  kind: 'explanation' | 'thread' | 'quiz' | 'book' | 'page' | 'mark' | 'capture';
   recordId: string;
   revision: Generated<number>;
   deleted: Generated<boolean>;

@@ -32,6 +32,7 @@ async function removePhotosNoLongerUsed(tx: LearnerTransaction, captureId: strin
     .where((eb) => eb.and({ captureId, userId: tx.userId }))
     .execute();
   await removePhotos(tx, captureId, ({ index }) => others.every(({ imageCount }) => index >= imageCount));
+  if (others.length === 0) await recordChange(tx, 'capture', captureId, { deleted: true });
 }
 
 /** A run in progress is cancelled and refunded first. A finished one stays charged. */

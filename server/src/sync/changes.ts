@@ -37,15 +37,24 @@ export async function recordChange(
     .execute();
 }
 
-/** Deleting again is fine for a record that was once the learner's, and for no other. */
-export async function requireOnceOwned(
+export async function isRecorded(
   { db, userId }: LearnerTransaction,
   kind: ChangeKind,
   recordId: string,
-): Promise<void> {
-  await db
+): Promise<boolean> {
+  const change = await db
     .selectFrom('changes')
     .select('recordId')
     .where((eb) => eb.and({ userId, kind, recordId }))
-    .executeTakeFirstOrThrow(notFound);
+    .executeTakeFirst();
+  return change !== undefined;
+}
+
+/** Deleting again is fine for a record that was once the learner's, and for no other. */
+export async function requireOnceOwned(
+  tx: LearnerTransaction,
+  kind: ChangeKind,
+  recordId: string,
+): Promise<void> {
+  if (!(await isRecorded(tx, kind, recordId))) throw notFound();
 }

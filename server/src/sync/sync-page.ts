@@ -13,12 +13,12 @@ type Change = Omit<Row<'changes'>, 'userId'>;
 
 // Rough sizes, in marks. A page holds 50 explanations or 500 marks.
 const PAGE_SIZE = 500;
-const SIZES: Record<ChangeKind, number> = { explanation: 10, thread: 5, book: 5, quiz: 3, page: 1, mark: 1 };
+const SIZES: Partial<Record<ChangeKind, number>> = { explanation: 10, thread: 5, book: 5, quiz: 3 };
 
 function onePageOf(changes: Change[]): Change[] {
   let size = 0;
   return takeWhile(changes, ({ kind, deleted }) => {
-    size += deleted ? 1 : SIZES[kind];
+    size += deleted ? 1 : (SIZES[kind] ?? 1);
     return size <= PAGE_SIZE;
   });
 }
