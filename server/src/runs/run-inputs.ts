@@ -42,6 +42,11 @@ async function ofAnotherAngle(scope: Scope, parentExplanationId: string): Promis
 
 async function ofEditedText(scope: Scope, request: EditedTextRun): Promise<RunInputs> {
   const source = await findExplanation(scope, request.sourceExplanationId);
+  // Without photos there is no recognized text, so the edit is a typed question like any other.
+  if (source.imageCount === 0) {
+    return { ...source, typedText: request.editedText, origin: 'capture', parentExplanationId: null };
+  }
+
   const material = materialFrom(request.editedText, source);
   // Mending a word must not lead away from the problem that the learner picked.
   const hasSameProblems = material.problems.length === source.problems.length;
