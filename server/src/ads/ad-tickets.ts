@@ -42,8 +42,7 @@ async function grantAdRun(tx: LearnerTransaction, ticketId: string): Promise<Quo
   const justRedeemed = await tx.db
     .updateTable('adTickets')
     .set({ redeemed: true })
-    .where('id', '=', ticketId)
-    .where('redeemed', '=', false)
+    .where((eb) => eb.and({ id: ticketId, userId: tx.userId, redeemed: false }))
     .returning('id')
     .executeTakeFirst();
   if (justRedeemed) {

@@ -15,6 +15,7 @@ async function reviewItemOfMark(scope: Scope, markId: string): Promise<ReviewIte
   const marks = await scope.db
     .selectFrom('marks')
     .selectAll()
+    .where('userId', '=', scope.userId)
     .where('explanationId', '=', mark.explanationId)
     .execute();
   return reviewItemFrom(marks);

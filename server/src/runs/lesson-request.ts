@@ -7,7 +7,7 @@ import type { Attempt } from '../jobs/task';
 import type { LessonRequest } from '../model/study-model';
 
 /** The bodies of an explanation, its ancestors and the other angles on any of them, oldest first. */
-async function findAnglesTried({ db }: Scope, parentId: string): Promise<string[]> {
+async function findAnglesTried({ db, userId }: Scope, parentId: string): Promise<string[]> {
   const { rows } = await sql<{ bodyMarkdown: string }>`
     with recursive ancestors (id) as (
       select ${parentId}::uuid
@@ -15,7 +15,7 @@ async function findAnglesTried({ db }: Scope, parentId: string): Promise<string[
       select parent_explanation_id from explanations join ancestors using (id)
     )
     select body_markdown from explanations
-    where status = 'done'
+    where user_id = ${userId} and status = 'done'
       and (id = any(array(table ancestors)) or parent_explanation_id = any(array(table ancestors)))
     order by serial`.execute(db);
   return rows.map(({ bodyMarkdown }) => bodyMarkdown);
