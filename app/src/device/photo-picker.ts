@@ -1,9 +1,9 @@
 import { needsCrop, PHOTO_LIMITS } from '@homework/core';
-import { ImageManipulator, SaveFormat, type ImageManipulatorContext } from 'expo-image-manipulator';
-import { t } from 'i18next';
-import { Platform } from 'react-native';
-import { openCamera, openCropper, openPicker } from 'react-native-image-crop-picker';
+import { File } from 'expo-file-system';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { openCamera, openPicker } from 'react-native-image-crop-picker';
 import { z } from 'zod';
+import { cropPhoto, type Crop } from './photo-crop';
 
 export type PhotoSource = 'camera' | 'gallery';
 export type PickProblem = 'camera_denied' | 'gallery_denied' | 'needs_crop' | 'failed';
@@ -12,12 +12,6 @@ export type PickOutcome = { status: 'picked'; uri: string } | { status: 'cancell
 export interface PhotoPicker {
   /** Lets the learner take or choose a photo and crop it. The result fits the size limit. */
   pick(source: PhotoSource): Promise<PickOutcome>;
-}
-
-interface Crop {
-  image: ImageManipulatorContext;
-  size: { width: number; height: number };
-  format: SaveFormat;
 }
 
 const OPEN = { camera: openCamera, gallery: openPicker };
@@ -33,7 +27,7 @@ const PickerError = z.object({ code: z.string() }).catch({ code: '' });
 export const nativePhotoPicker: PhotoPicker = {
   async pick(source) {
     try {
-      const crop = await (Platform.OS === 'ios' ? cropOnIos(source) : cropOnAndroid(source));
+      const crop = await cropPhoto(await OPEN[source]({ mediaType: 'photo', compressImageQuality: 1 }));
       return needsCrop(crop.size) ? { status: 'needs_crop' } : { status: 'picked', uri: await fit(crop) };
     } catch (error) {
       return { status: STATUS_BY_ERROR[PickerError.parse(error).code] ?? 'failed' };
@@ -41,54 +35,14 @@ export const nativePhotoPicker: PhotoPicker = {
   },
 };
 
-async function cropOnIos(source: PhotoSource): Promise<Crop> {
-  const cropped = await OPEN[source]({
-    mediaType: 'photo',
-    forceJpg: true,
-    cropping: true,
-    freeStyleCropEnabled: true,
-    // The crop is scaled to fit this box, which is 200 by 200 if left out.
-    width: 3072,
-    height: 4096,
-    cropperToolbarTitle: t('capture.cropTitle'),
-    cropperChooseText: t('common.done'),
-    cropperCancelText: t('common.cancel'),
-  });
-  const image = ImageManipulator.manipulate(`file://${cropped.path}`);
-  return { image, size: cropped.cropRect ?? cropped, format: SaveFormat.JPEG };
-}
-
-// Android's cropper reads only JPEG and PNG, and stretches its result to any width and height that it is given.
-async function cropOnAndroid(source: PhotoSource): Promise<Crop> {
-  const picked = await OPEN[source]({ mediaType: 'photo' });
-  const mayBeTransparent = /png|webp|gif/.test(picked.mime);
-  const format = mayBeTransparent ? SaveFormat.PNG : SaveFormat.JPEG;
-  const isReadable = picked.mime === `image/${format}`;
-  const path = isReadable ? picked.path : await save(ImageManipulator.manipulate(picked.path), format);
-
-  const cropped = await openCropper({
-    path,
-    mediaType: 'photo',
-    freeStyleCropEnabled: true,
-    hideBottomControls: mayBeTransparent,
-    cropperToolbarTitle: t('capture.cropTitle'),
-  });
-  if (!mayBeTransparent || !cropped.cropRect) {
-    return { image: ImageManipulator.manipulate(cropped.path), size: cropped, format };
+/** Saves the crop within the size limits, and gives the file's URI. */
+async function fit({ image, size, mayBeTransparent }: Crop): Promise<string> {
+  const side = Math.min(Math.round(Math.max(size.width, size.height)), PHOTO_LIMITS.longSidePixels);
+  const fitted = await ImageManipulator.manipulate(image, { maxWidth: side, maxHeight: side }).renderAsync();
+  if (mayBeTransparent) {
+    const { uri } = await fitted.saveAsync({ format: SaveFormat.PNG });
+    // A PNG over the limit is a photograph, which has no transparency to lose.
+    if (new File(uri).size <= PHOTO_LIMITS.bytes) return uri;
   }
-
-  // The cropper's JPEG turns a transparent page black, so the same area is cut from the PNG instead.
-  // That is why it offers no turning here: it reports the area, but not the angle.
-  const { x: originX, y: originY, ...size } = cropped.cropRect;
-  return { image: ImageManipulator.manipulate(path).crop({ originX, originY, ...size }), size, format };
-}
-
-function fit({ image, size, format }: Crop): Promise<string> {
-  const longSide = size.width > size.height ? 'width' : 'height';
-  return save(image.resize({ [longSide]: Math.min(size[longSide], PHOTO_LIMITS.longSidePixels) }), format);
-}
-
-async function save(image: ImageManipulatorContext, format: SaveFormat): Promise<string> {
-  const rendered = await image.renderAsync();
-  return (await rendered.saveAsync({ format, compress: QUALITY })).uri;
+  return (await fitted.saveAsync({ format: SaveFormat.JPEG, compress: QUALITY })).uri;
 }
