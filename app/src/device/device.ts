@@ -27,6 +27,8 @@ export interface Device {
   /** Null in a build that has no ad network. */
   rewardedAd: RewardedAd | null;
   TimePicker: ComponentType<TimePickerProps>;
+  /** Deletes the photos and PDFs that the picker and the printer have left on the phone. */
+  clearTemporaryFiles(): Promise<void>;
   newId(): string;
   now(): Date;
 }

@@ -1,4 +1,4 @@
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { printToFileAsync, type PageMargins } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
@@ -18,9 +18,11 @@ export interface Printer {
 
 export const nativePrinter: Printer = {
   async sharePdf({ fileName, html, paper, margins }) {
-    const printed = await printToFileAsync({ html, ...paper, margins });
-    const named = new File(Paths.cache, fileName);
-    await new File(printed.uri).move(named, { overwrite: true });
+    // Without `textZoom`, Android enlarges the PDF's letters by the system's text size.
+    const { uri } = await printToFileAsync({ html, ...paper, margins, textZoom: 100 });
+    const printed = new File(uri);
+    const named = new File(printed.parentDirectory, fileName);
+    await printed.move(named, { overwrite: true });
     await shareAsync(named.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
   },
 };

@@ -46,6 +46,7 @@ const device: Device = {
       style={{ minHeight: 44, fontSize: 17, colorScheme: 'light dark' }}
     />
   ),
+  clearTemporaryFiles: () => Promise.resolve(),
   newId: randomUUID,
   now: () => new Date(),
 };
