@@ -15,8 +15,10 @@ export function NativeTimePicker({ label, time, onChange }: TimePickerProps): Re
   const format = useFormat();
   const picker = {
     mode: 'time' as const,
-    value: new Date(`2027-01-15T${time}:00`),
-    onValueChange: (_event: unknown, chosen: Date) => onChange(chosen.toTimeString().slice(0, 5)),
+    // After a change of zone, Hermes and the native picker can disagree on local time until a restart.
+    timeZoneName: 'UTC',
+    value: new Date(`2027-01-15T${time}:00Z`),
+    onValueChange: (_event: unknown, chosen: Date) => onChange(chosen.toISOString().slice(11, 16)),
   };
 
   if (Platform.OS === 'ios') return <DateTimePicker {...picker} accessibilityLabel={label} />;
