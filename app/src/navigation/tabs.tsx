@@ -8,13 +8,18 @@ import { HomeScreen } from '../home/home-screen';
 import { ReviewScreen } from '../review/review-screen';
 import { Icon } from '../ui/icon';
 import { IconButton } from '../ui/icon-button';
-import { space, textStyles, useColors } from '../ui/theme';
+import { Text } from '../ui/text';
+import { space, useColors } from '../ui/theme';
 import type { ScreenProps, TabRoutes } from './routes';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 const ICONS = { Home: 'home', Books: 'library', Review: 'calendar', History: 'time' } as const;
-const BAR_HEIGHT = 58;
+const BAR_HEIGHT = 60;
+const LABEL_SIZE = { fontSize: 12, lineHeight: 16 };
+
+/** The header and the tab bar do not grow with the system's text size, and would cut off larger letters. */
+const MAX_BAR_TEXT_SCALE = 1.25;
 
 export function Tabs({ navigation }: ScreenProps<'Tabs'>): ReactElement {
   const { t } = useTranslation();
@@ -24,7 +29,11 @@ export function Tabs({ navigation }: ScreenProps<'Tabs'>): ReactElement {
     <Tab.Navigator
       screenOptions={({ route }) => ({
         headerTitleAlign: 'left',
-        headerTitleStyle: textStyles.title,
+        headerTitle: ({ children }) => (
+          <Text role="heading" variant="title" numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}>
+            {children}
+          </Text>
+        ),
         headerShadowVisible: false,
         headerRightContainerStyle: { paddingRight: space.sm },
         headerRight: () => (
@@ -35,8 +44,18 @@ export function Tabs({ navigation }: ScreenProps<'Tabs'>): ReactElement {
           />
         ),
         tabBarStyle: { height: BAR_HEIGHT + insets.bottom, backgroundColor: colors.sheet },
-        tabBarLabelStyle: { fontFamily: 'System', fontSize: 12, lineHeight: 16, fontWeight: '600' },
-        tabBarInactiveTintColor: colors.inkSoft,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabel: ({ focused, children }) => (
+          <Text
+            variant="smallLabel"
+            color={focused ? 'accent' : 'inkSoft'}
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
+            style={LABEL_SIZE}
+          >
+            {children}
+          </Text>
+        ),
         tabBarIcon: ({ focused }) =>
           focused ? (
             <Icon name={ICONS[route.name]} size={24} color="accent" />

@@ -29,6 +29,8 @@ export function Screen({ children, footer, refreshControl, showsEnd }: ScreenPro
         ref={scroller}
         onContentSizeChange={() => showsEnd && scroller.current?.scrollToEnd()}
         bottomOffset={footerHeight + FIELD_CLEARANCE}
+        // Scrolling back to where the page was would hide what the learner's answer brought up.
+        disableScrollOnKeyboardHide
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
         contentContainerStyle={[styles.content, { paddingBottom: space.xl + (footer ? 0 : insets.bottom) }]}

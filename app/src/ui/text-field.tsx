@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ComponentRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { Column, layout, Row } from './stack';
 import { Text } from './text';
@@ -22,6 +22,12 @@ export function TextField(props: TextFieldProps): ReactElement {
   const edge = isFocused ? colors.accent : colors.outline;
   useAnnouncement(error);
 
+  // A multiline field that turns read-only can keep its focus, and the keyboard with it.
+  const field = useRef<ComponentRef<typeof TextInput>>(null);
+  useEffect(() => {
+    if (input.readOnly) field.current?.blur();
+  }, [input.readOnly]);
+
   return (
     <Column gap="xs">
       <Row gap="sm">
@@ -34,6 +40,7 @@ export function TextField(props: TextFieldProps): ReactElement {
         style={[styles.frame, { backgroundColor: colors.sheet, borderColor: error ? colors.wrong : edge }]}
       >
         <TextInput
+          ref={field}
           aria-label={label}
           maxFontSizeMultiplier={MAX_TEXT_SCALE}
           placeholderTextColor={colors.inkSoft}
