@@ -23,7 +23,7 @@ async function androidPermissions() {
   return tags.filter((tag) => !tag.includes('tools:node="remove"'));
 }
 
-test('Android asks for the camera, the network and vibration only', async () => {
+test("the app's own Android manifest asks for the camera, the network and vibration only", async () => {
   const onEveryVersion = (await androidPermissions()).filter((tag) => !tag.includes('maxSdkVersion'));
   expect(onEveryVersion.map((tag) => /permission\.(\w+)/.exec(tag)[1]).sort()).toEqual([
     'CAMERA',
