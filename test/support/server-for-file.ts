@@ -1,7 +1,7 @@
 import { afterAll, beforeEach, vi } from 'vitest';
 import { startTestServer, type TestServer, type TestServerOverrides } from './test-server';
 
-const NOON = '2027-03-10T12:00:00Z';
+export const NOON = '2027-03-10T12:00:00Z';
 
 /** One server for a Vitest file. Each test starts at the same noon, with the model as it was handed in. */
 export async function serverForFile(overrides?: TestServerOverrides): Promise<TestServer> {

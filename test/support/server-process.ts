@@ -1,4 +1,4 @@
-import { spawn } from 'node:child_process';
+import { type ChildProcessWithoutNullStreams, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
 
@@ -14,13 +14,14 @@ export interface ServerProcess {
 
 export const LOOPBACK_URL = /http:\/\/127\.0\.0\.1:\d+/;
 
-/** Runs an entry point as npm does, but with these settings alone and no `.env`. */
-export function startProcess(entry: string, env: NodeJS.ProcessEnv, args: string[] = []): ServerProcess {
-  const cwd = join(import.meta.dirname, '../..');
-  const child = spawn(process.execPath, ['--import', 'tsx', entry, ...args], { cwd, env });
+const ROOT = join(import.meta.dirname, '../..');
+
+function follow(entry: string, child: ChildProcessWithoutNullStreams): ServerProcess {
   const exited = once(child, 'close').then(() => child.exitCode);
   let output = '';
   for (const stream of [child.stdout, child.stderr]) stream.on('data', (chunk) => (output += chunk));
+  // Many learners may wait for their sign-in codes at once.
+  child.stdout.setMaxListeners(0);
 
   return {
     exited,
@@ -40,4 +41,15 @@ export function startProcess(entry: string, env: NodeJS.ProcessEnv, args: string
       return exited;
     },
   };
+}
+
+/** Runs an entry point as npm does, but with these settings alone and no `.env`. */
+export function startProcess(entry: string, env: NodeJS.ProcessEnv, args: string[] = []): ServerProcess {
+  return follow(entry, spawn(process.execPath, ['--import', 'tsx', entry, ...args], { cwd: ROOT, env }));
+}
+
+/** As on a disk that fills up, each file that this process writes breaks off after its first block. */
+export function startProcessOnFullDisk(entry: string, env: NodeJS.ProcessEnv): ServerProcess {
+  const script = 'ulimit -f 1 && exec "$0" --import tsx "$1"';
+  return follow(entry, spawn('/bin/sh', ['-c', script, process.execPath, entry], { cwd: ROOT, env }));
 }

@@ -3,18 +3,23 @@ import { join, relative } from 'node:path';
 import { sql } from 'kysely';
 import type { Database } from '../../server/src/db/database';
 
-/** The tables, the job queue's included, in which any row holds the text. */
-export async function tablesHolding(db: Database, text: string): Promise<string[]> {
+/** Every row that holds the text, by table, the job queue's included. */
+export async function rowsHolding(db: Database, text: string): Promise<Record<string, string[]>> {
   const { rows: tables } = await sql<{ name: string }>`
     select schemaname || '.' || tablename as name from pg_tables
     where schemaname in ('public', 'pgboss')`.execute(db);
 
-  const holding = [];
-  for (const { name } of tables) {
-    const { rows } = await sql`select from ${sql.raw(name)} t where strpos(t::text, ${text}) > 0`.execute(db);
-    if (rows.length > 0) holding.push(name);
-  }
-  return holding;
+  const everyRow = tables.map(
+    ({ name }) => sql`select ${name} as name, t::text as row from ${sql.raw(name)} t`,
+  );
+  const { rows: holding } = await sql<{ name: string; rows: string[] }>`
+    select name, array_agg(row order by row) as rows from (${sql.join(everyRow, sql` union all `)}) every_row
+    where strpos(row, ${text}) > 0 group by name order by name`.execute(db);
+  return Object.fromEntries(holding.map(({ name, rows }) => [name, rows]));
+}
+
+export async function tablesHolding(db: Database, text: string): Promise<string[]> {
+  return Object.keys(await rowsHolding(db, text));
 }
 
 /** The paths, from the media folder down, of the files whose path holds this learner's or capture's id. */

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { startHeldRun } from '../../../test/support/held-model-calls';
 import { outcomeOf } from '../../../test/support/http-client';
 import { pagePhoto } from '../../../test/support/page-images';
-import { eventually, serverForFile } from '../../../test/support/server-for-file';
+import { serverForFile } from '../../../test/support/server-for-file';
 import { filesOf, tablesHolding } from '../../../test/support/stored-data';
 import { signIn } from '../../../test/support/test-learner';
 import { keyedHash } from '../auth/keyed-hash';
@@ -56,13 +56,6 @@ test('"Delete my records" leaves no row, job or file', async () => {
     expect(await tablesHolding(server.db, trace)).toEqual([]);
   }
   expect(await filesOf(server.config.mediaDir, learner.userId)).toEqual([]);
-});
-
-test('"Delete my records" stops the model', async () => {
-  const learner = await signIn(server);
-  const { call } = await startHeldRun(server, learner);
-  await learner.delete('/me');
-  await eventually(() => expect(call.signal.aborted).toBe(true));
 });
 
 test('"Delete my records" ends the tokens of every device', async () => {

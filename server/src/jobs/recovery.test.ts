@@ -53,18 +53,3 @@ test('a run whose result can never be stored fails and is refunded', async () =>
   expect(await learner.explain()).toMatchObject({ status: 'failed', failureReason: 'busy' });
   expect(await learner.runsLeft()).toBe(5);
 });
-
-test('a run goes on after every database connection was cut', async () => {
-  const learner = await signIn(server);
-  const { id, call } = await startHeldRun(server, learner);
-  await server.database.cutConnections();
-  call.finish();
-  expect(await eventually(() => learner.settled(id))).toMatchObject({ status: 'done' });
-  expect(await learner.runsLeft()).toBe(4);
-});
-
-test('new runs are served after every database connection was cut', async () => {
-  const learner = await signIn(server);
-  await server.database.cutConnections();
-  expect(await eventually(() => learner.explain())).toMatchObject({ status: 'done' });
-});

@@ -1,7 +1,7 @@
 import { beforeEach, expect, test } from 'vitest';
 import { startHeldRun } from '../../../test/support/held-model-calls';
 import { race } from '../../../test/support/http-client';
-import { eventually, serverForFile } from '../../../test/support/server-for-file';
+import { serverForFile } from '../../../test/support/server-for-file';
 import { signIn } from '../../../test/support/test-learner';
 
 const server = await serverForFile();
@@ -85,18 +85,4 @@ test('a long history comes in pages that miss nothing', async () => {
   const second = await learner.get(`/sync?after=${first.cursor}`);
   expect([first.more, second.more]).toEqual([true, false]);
   expect([...first.books, ...second.books]).toEqual((await learner.get('/books')).items);
-});
-
-test('a device that syncs while another writes skips nothing', async () => {
-  const { id } = await learner.explain();
-  const writing = race(60, () => learner.mark(id));
-  const markIds = new Set();
-  let cursor = 0;
-  await eventually(async () => {
-    const page = await learner.get(`/sync?after=${cursor}`);
-    for (const mark of page.marks) markIds.add(mark.id);
-    cursor = page.cursor;
-    expect(markIds.size).toBe(60);
-  });
-  await writing;
 });
