@@ -62,12 +62,12 @@ test.each([
   expect(splitProblems(page)).toEqual([]);
 });
 
-test('a numbered list of sums is split into exactly those sums', () => {
+test('a numbered list of sums is split into exactly those sums', async () => {
   const sums = fc.array(
     fc.tuple(fc.nat(99), fc.nat(99)).map(([a, b]) => `(${a} + ${b}) × 2`),
     { minLength: 2, maxLength: 30 },
   );
-  fc.assert(
+  await fc.assert(
     fc.property(sums, fc.constantFrom('.', ')'), fc.constantFrom('\n', '\n\n', '   '), (texts, mark, gap) => {
       const page = texts.map((text, index) => `${index + 1}${mark} ${text}`).join(gap);
       expect(splitProblems(page).map(({ text }) => text)).toEqual(texts);
@@ -122,4 +122,12 @@ test('a note names a problem by its label, not by its place', () => {
 
 test('a page without problems has no chosen one', () => {
   expect(chooseProblemIndex([], 'number 3')).toBeNull();
+});
+
+test.each([
+  ['a heading', '## Part B'],
+  ['the next photo', '---\n\nSheet two'],
+])('a problem does not run on into %s', (_name, between) => {
+  const problems = splitProblems(`1. x + 1 = 2\n2. x + 2 = 5\n\n${between}\n\n3. x + 3 = 9`);
+  expect(problems[1].text).toBe('x + 2 = 5');
 });

@@ -37,6 +37,12 @@ function isChance(list: Label[], page: string): boolean {
   return isDoubtful && !list.some((label) => list.some(({ value }) => value === label.value + 1));
 }
 
+/** A problem ends at a heading, or at the rule that stands between two photos. */
+function firstSection(text: string): string {
+  const [section = ''] = text.trim().split(/\n(?:#+ |---$)/m);
+  return section.trim();
+}
+
 /** The problems of a page that holds several. Empty for any other page. */
 export function splitProblems(page: string): Problem[] {
   const labels = findLabels(page);
@@ -44,7 +50,10 @@ export function splitProblems(page: string): Problem[] {
   for (const style of new Set(labels.filter(standsApart).map((label) => label.style))) {
     const list = listAmong(labels.filter((label) => label.style === style));
     const items = list
-      .map(({ text, end }, index) => ({ label: text, text: page.slice(end, list[index + 1]?.start).trim() }))
+      .map(({ text, end }, index) => ({
+        label: text,
+        text: firstSection(page.slice(end, list[index + 1]?.start)),
+      }))
       .filter(({ text }) => text !== '');
     if (items.length < 2 || isChance(list, page)) continue;
     return belongsToStem(page.slice(0, list[0]?.start), style, items) ? [] : items;

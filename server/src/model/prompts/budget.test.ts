@@ -5,16 +5,16 @@ import { estimateTokens, fitTexts } from './budget';
 
 const texts = fc.array(fc.string({ unit: 'grapheme', maxLength: 80, size: 'max' }));
 
-test('fitted texts never pass their room', () => {
-  fc.assert(
+test('fitted texts never pass their room', async () => {
+  await fc.assert(
     fc.property(texts, fc.nat(500), (all, room) => {
       expect(sumBy(fitTexts(all, room), estimateTokens)).toBeLessThanOrEqual(room);
     }),
   );
 });
 
-test('texts that fit are unchanged', () => {
-  fc.assert(
+test('texts that fit are unchanged', async () => {
+  await fc.assert(
     fc.property(texts, (all) => {
       expect(fitTexts(all, sumBy(all, estimateTokens))).toEqual(all);
     }),

@@ -44,8 +44,9 @@ const LEVELS: Record<Level, { style: string; replyTokens: number }> = {
 const LAYOUT =
   'Begin with the label "METHOD:", then teach. Close with these labels, each on a new line and kept in English: "TITLE:" and the topic in a few words, without the result; "SUBJECT:" and the school subject; "ANSWER:" and the final result, or NONE if the material has none.';
 
+// Problems are told apart by their numbers, which options and steps have too.
 const ONE_OF_MANY =
-  'The page has several problems. Teach the method that they share, then work only the one in <problem>. Answer none of the others.';
+  'The page has several problems. Teach the method that they share, then work only the one in <problem>, whichever <request> names. Answer none of the others. But if they are only the options or steps of one task, teach that task.';
 const ANOTHER_ANGLE =
   'The explanations in <tried> did not help. Take a really different route: a picture in words, an analogy or another method.';
 const METHOD_REMINDER =

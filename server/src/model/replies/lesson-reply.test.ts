@@ -136,8 +136,8 @@ test('the spare title is the chosen problem as plain text', () => {
   expect(titleFromMaterial(aLessonRequest({ problem }))).toBe('Work out 1/2 × 8');
 });
 
-test('a title never passes 80 characters', () => {
-  fc.assert(
+test('a title never passes 80 characters', async () => {
+  await fc.assert(
     fc.property(fc.string({ unit: 'grapheme', minLength: 70, maxLength: 200 }), (note) => {
       expect(countCharacters(titleFromMaterial(aLessonRequest({ note })))).toBeLessThanOrEqual(80);
     }),
