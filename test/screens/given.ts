@@ -1,5 +1,4 @@
 // What a learner did before a test begins.
-import { randomUUID } from 'node:crypto';
 import { range } from 'es-toolkit';
 import type { TestLearner } from '../support/test-learner';
 import { addDays, localDateAt } from '@homework/core';
@@ -23,11 +22,5 @@ export async function aBookOf(learner: TestLearner, titles: string[]) {
 
 export function markDaysAgo(learner: TestLearner, explanationId: string, days: number, kind = 'read') {
   const localDate = dateInDays(-days);
-  return learner.post('/marks', {
-    id: randomUUID(),
-    explanationId,
-    kind,
-    localDate,
-    at: `${localDate}T00:00:00Z`,
-  });
+  return learner.mark(explanationId, { kind, localDate, at: `${localDate}T00:00:00Z` });
 }

@@ -88,6 +88,11 @@ export async function goBack() {
   await fireEvent(screens.at(-1), 'headerBackButtonClicked');
 }
 
+export async function pullToRefresh() {
+  const controls = screen.container.queryAll((element) => element.type === 'RCTRefreshControl');
+  await fireEvent(controls.at(-1), 'refresh');
+}
+
 /** On a month grid that shows today. The date may be in the month before or after. */
 export async function tapDay(date: string) {
   const [month, thisMonth] = [date, dateInDays(0)].map(startOfMonth);

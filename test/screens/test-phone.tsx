@@ -19,12 +19,16 @@ export class TestPhone extends TestHandset {
   hasAdNetwork = true;
   allowsNotifications = true;
   reminders: Reminder[] = [];
+  /** Slow signal: no call leaves the phone until this resolves. */
+  signal: Promise<unknown> = Promise.resolve();
   readonly sharedPdfs: PdfDocument[] = [];
 
   async openApp() {
     const { dialogs, DialogHost } = createDrawnDialogs();
+    const { server, ...handset } = this.launch();
     const device: Device = {
-      ...this.launch(),
+      ...handset,
+      server: { ...server, adapter: (call) => this.signal.then(() => server.adapter(call)) },
       dialogs,
       sessionStore: {
         read: async () => this.session,
@@ -33,6 +37,7 @@ export class TestPhone extends TestHandset {
       },
       locale: { languageTags: () => this.languageTags, country: () => 'GB', timeZone: () => this.timeZone },
       photoPicker: { pick: async () => this.nextPick },
+      clearTemporaryFiles: async () => this.clearTemporaryFiles(),
       printer: { sharePdf: async (pdf) => void this.sharedPdfs.push(pdf) },
       reminders: {
         askPermission: async () => this.allowsNotifications,

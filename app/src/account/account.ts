@@ -19,6 +19,7 @@ import { syncOnce } from '../offline/sync-once';
 import { recordsWithWrites } from '../offline/with-writes';
 import type { Run } from '../runs/run';
 import { Runs } from '../runs/runs';
+import { StoredRuns } from '../runs/stored-runs';
 import { Uploads } from '../runs/uploads';
 
 /** One signed-in learner's data on this phone, and all that keeps it in step with the server. */
@@ -39,7 +40,7 @@ export interface Account {
   close(): void;
 }
 
-export interface AccountListeners {
+interface AccountListeners {
   onSessionExpired(): void;
   onWriteRefused(reason: ProblemKind): void;
   onStorageFailed(): void;
@@ -57,7 +58,7 @@ export async function openAccount(
   const storage = new AccountStorage(device.storage, userId);
   const queries = await openQueries(storage);
   const details = new Details(storage, queries);
-  const [copy, outboxEntries, storedRuns] = await Promise.all([
+  const [copy, outboxEntries, runEntries] = await Promise.all([
     openPhoneCopy(storage, details),
     openCollection<OutboxEntry>(storage, 'outbox'),
     openCollection<Run>(storage, 'runs'),
@@ -65,11 +66,20 @@ export async function openAccount(
   const outbox = new Outbox(outboxEntries, device);
   const records = recordsOnScreen(copy, outbox);
   const uploads = new Uploads(api, device.photoFiles);
+  const stored = new StoredRuns(runEntries, device.photoFiles);
 
   const sync = new SyncLoop(async () => {
     const endedIds = runs.endedIds();
-    await syncOnce({ api, outbox, copy, queries, onRefused: listeners.onWriteRefused });
-    runs.catchUp(endedIds, copy.records().explanations);
+    await syncOnce({
+      api,
+      outbox,
+      copy,
+      queries,
+      device,
+      onRefused: listeners.onWriteRefused,
+      onStanding: (standing) => runs.resumeWhatFits(standing),
+    });
+    runs.catchUp(endedIds, records.getState().explanations);
   }, device.network);
 
   const write = async (change: Change): Promise<void> => {
@@ -78,7 +88,7 @@ export async function openAccount(
   };
   const report = (name: EventName): void => void api.sendEvent({ id: device.newId(), name }).catch(noop);
 
-  const runs = new Runs({ api, uploads, device, stored: storedRuns, sync, write, report });
+  const runs: Runs = new Runs({ api, uploads, device, stored, sync, write, report });
 
   const stopWatchingNetwork = device.network.subscribe(({ isOnline }) => {
     if (!isOnline) return;

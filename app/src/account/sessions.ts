@@ -4,7 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import type { Device } from '../device/device';
 import { openAccount, type Account } from './account';
 
-export type SessionState =
+type SessionState =
   | { status: 'opening' }
   | { status: 'unopenable' }
   | { status: 'signedOut'; hasExpired: boolean }
@@ -38,7 +38,7 @@ export class Sessions {
     await this.device.sessionStore.clear();
     await Promise.all([account.storage.wipe(), ...photoIds.map((id) => this.device.photoFiles.remove(id))]);
     this.become({ status: 'signedOut', hasExpired: false });
-    await this.device.reminders.replaceAll([]);
+    await Promise.all([this.device.reminders.replaceAll([]), this.device.clearTemporaryFiles()]);
   }
 
   close(): void {

@@ -4,6 +4,7 @@ import { i18n } from '../i18n/i18n';
 import { Navigator } from '../navigation/navigator';
 import { useReminders } from '../review/use-reminders';
 import { warmUpFormulas } from '../rich-text/rich-text';
+import { useUnreadableAlert } from '../runs/use-unreadable-alert';
 import type { Account } from './account';
 import { AccountContext, SignOutContext } from './use-account';
 import { useKeepInStep } from './use-keep-in-step';
@@ -31,6 +32,7 @@ function Upkeep(): null {
   useLayoutEffect(() => void i18n.changeLanguage(displayLanguage), [displayLanguage]);
   useKeepInStep();
   useReminders();
+  useUnreadableAlert();
 
   useEffect(() => {
     const timer = setTimeout(warmUpFormulas, WARM_UP_AFTER_MS);

@@ -34,7 +34,6 @@ export function useDetail<Kind extends DetailKind>(
     queryKey: [detailKey(kind, explanationId)],
     queryFn: () => details.read(kind, explanationId),
     staleTime: Infinity,
-    gcTime: 0,
   });
 }
 

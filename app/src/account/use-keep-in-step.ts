@@ -1,11 +1,9 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useDevice } from '../device/use-device';
-import { useQuota } from '../quota/use-quota';
 import { useAccount } from './use-account';
-import { useIsPremium } from './use-me';
 
-/** Syncs whenever the app comes to the front, and sends waiting captures when they may fit again. */
+/** Syncs, and tries waiting captures again, whenever the app comes to the front. */
 export function useKeepInStep(): void {
   const { write, runs } = useAccount();
   const { locale } = useDevice();
@@ -21,10 +19,4 @@ export function useKeepInStep(): void {
     });
     return () => appState.remove();
   }, [write, runs, locale]);
-
-  const hasRuns = Boolean(useQuota()?.runsLeft);
-  const isPremium = useIsPremium();
-  useEffect(() => {
-    if (hasRuns) runs.resumeAll();
-  }, [runs, hasRuns, isPremium]);
 }

@@ -17,6 +17,11 @@ export function useMe(): UseQueryResult<Me> {
   return useQuery<Me>({ queryKey: ME_KEY, queryFn: skipToken });
 }
 
+/** Until then, an empty list does not mean that the learner has nothing. */
+export function useHasSynced(): boolean {
+  return useMe().isSuccess;
+}
+
 export function useSettings(): Settings {
   const { locale } = useDevice();
   const saved: Settings = useMe().data ?? {

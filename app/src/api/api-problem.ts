@@ -31,3 +31,11 @@ export function isPassing(kind: ProblemKind): boolean {
 export function isBadPhoto(kind: ProblemKind | null): boolean {
   return kind === 'photo_format' || kind === 'photo_too_large' || kind === 'photo_needs_crop';
 }
+
+export function needsRun(kind: ProblemKind | null): boolean {
+  return kind === 'no_runs_left' || kind === 'fair_use_reached';
+}
+
+export function needsPremium(kind: ProblemKind | null): boolean {
+  return kind === 'premium_required' || kind === 'too_many_photos' || kind === 'text_too_long';
+}

@@ -19,6 +19,7 @@ import {
   type ReadingRequest,
   type RunRequest,
 } from '@homework/core';
+import { problemKindOf } from './api-problem';
 import type { Send } from './http';
 import { sendWrite, type Write } from './writes';
 
@@ -31,7 +32,13 @@ export class Api {
   }
 
   async deleteMe(): Promise<void> {
-    await this.send('DELETE', '/me');
+    // If the reply is lost, the retry finds its token gone. That means success only if the token worked just before.
+    await this.getMe();
+    try {
+      await this.send('DELETE', '/me');
+    } catch (error) {
+      if (problemKindOf(error) !== 'unauthorized') throw error;
+    }
   }
 
   async endSession(): Promise<void> {

@@ -5,7 +5,7 @@ import { ApiProblem, problemKindOf } from './api-problem';
 const TIMEOUT_MS = 15_000;
 const RETRIES = 2;
 
-export interface Credentials {
+interface Credentials {
   token: string;
   onExpired(): void;
 }

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useHasSynced } from '../account/use-me';
 import { useStack } from '../navigation/routes';
 import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
 import { List } from '../ui/list';
 import { ListRow } from '../ui/list-row';
+import { Loading } from '../ui/loading';
 import { space } from '../ui/theme';
 import { BookCover } from './book-cover';
 import { useBookSummary } from './use-book-summary';
@@ -14,6 +16,7 @@ export function BooksScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useStack();
   const books = useBooks();
+  const hasSynced = useHasSynced();
   const startBook = useStartBook();
   const summaryOf = useBookSummary();
   return (
@@ -28,7 +31,11 @@ export function BooksScreen(): ReactElement {
         />
       )}
       ListEmptyComponent={
-        <EmptyState icon="library" title={t('books.empty')} message={t('books.emptyHint')} />
+        hasSynced ? (
+          <EmptyState icon="library" title={t('books.empty')} message={t('books.emptyHint')} />
+        ) : (
+          <Loading label={t('common.loading')} />
+        )
       }
       ListFooterComponent={
         <Button

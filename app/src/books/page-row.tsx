@@ -27,7 +27,8 @@ export function PageRow({ book, page, position, isEditing }: PageRowProps): Reac
   const navigation = useStack();
   const colors = useColors();
   const limits = useLimits();
-  const title = plainTextOf(useRecords().explanations.get(page.explanationId)?.title ?? '');
+  // A first sync may bring a book before its explanations.
+  const title = plainTextOf(useRecords().explanations.get(page.explanationId)?.title ?? t('common.loading'));
   const isReadOnly = isPageReadOnly(position, limits);
 
   if (!isEditing || isReadOnly) {

@@ -10,7 +10,6 @@ import { Button } from '../ui/button';
 import { Choice } from '../ui/choice';
 import { LimitedField } from '../ui/limited-field';
 import { Notice } from '../ui/notice';
-import { ProblemNotice } from '../ui/problem-notice';
 import { Screen } from '../ui/screen';
 import { Column } from '../ui/stack';
 import { HighPrecisionRow } from './high-precision-row';
@@ -32,7 +31,8 @@ export function CaptureScreen({ route, navigation }: ScreenProps<'Capture'>): Re
   const capture = usePhotos();
   const { captureId, photos } = capture;
   const reading = useEarlyReading(capture, highPrecision);
-  const hasBadPhoto = isBadPhoto(problemKindOf(reading.error));
+  const problem = problemKindOf(reading.error);
+  const hasBadPhoto = isBadPhoto(problem);
   const hasContent = photos.length > 0 || typedText !== '';
   useDiscardQuestion(hasContent);
 
@@ -42,6 +42,8 @@ export function CaptureScreen({ route, navigation }: ScreenProps<'Capture'>): Re
   });
 
   function submit(): void {
+    // Premium may have ended since the photos were taken.
+    if (photos.length > limits.photos) return navigation.navigate('Upgrade', { reason: 'photos' });
     const request = { captureId, imageCount: photos.length, typedText, level, mode, highPrecision };
     void start({ request, title: typedText, photos });
   }
@@ -59,8 +61,11 @@ export function CaptureScreen({ route, navigation }: ScreenProps<'Capture'>): Re
     >
       <Column gap="lg">
         <PhotoTray capture={capture} />
-        {reading.status === 'unreadable' && <Notice tone="wrong" message={t('run.unreadable')} />}
-        {hasBadPhoto && <ProblemNotice error={reading.error} />}
+        {(hasBadPhoto || reading.status === 'unreadable') && (
+          <Notice tone="wrong" message={hasBadPhoto ? t(`problems.${problem}`) : t('run.unreadable')}>
+            <Button icon="camera-outline" label={t('run.retake')} onPress={capture.removeAll} />
+          </Notice>
+        )}
         <Choice
           label={t('capture.mode')}
           options={Mode.options.map((value) => ({ value, label: t(`modes.${value}`) }))}

@@ -2,7 +2,7 @@ import { expect, test } from '@jest/globals';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { spendRuns } from '../../../test/screens/given';
 import { aLearner, server } from '../../../test/screens/server';
-import { fill, find, goBack, openAppAs, photograph, query, tap } from '../../../test/screens/steps';
+import { fill, find, goBack, openAppAs, openTab, photograph, query, tap } from '../../../test/screens/steps';
 import { cannedWorksheet } from '../../../test/support/canned-lessons';
 
 async function openCapture(options?: { premium: boolean }) {
@@ -66,6 +66,13 @@ test('a blank photo is caught before Submit', async () => {
   const { phone } = await openCapture();
   await photograph(phone, '');
   expect(await screen.findByText(/Couldn't read this/)).toBeOnTheScreen();
+});
+
+test('Retake makes room for a new photo in the place of an unreadable one', async () => {
+  const { phone } = await openCapture();
+  await photograph(phone, '');
+  await tap('Retake');
+  expect(await find('Camera')).toBeOnTheScreen();
 });
 
 test('a file that is no image is refused with the cause', async () => {
@@ -163,4 +170,36 @@ test('a double tap on Submit starts one run', async () => {
   await fireEvent.press(submit);
   await find('Show answer');
   expect(await learner.runsLeft()).toBe(4);
+});
+
+test('when premium ends with two photos on screen, Submit offers the upgrade and keeps them', async () => {
+  const { phone } = await openCapture({ premium: true });
+  phone.setOnline(false);
+  await photograph(phone, 'The first page');
+  await photograph(phone, 'The second page');
+  await server.advanceClock({ days: 32 });
+  phone.setOnline(true);
+  await screen.findByText('0/300');
+  await tap('Submit');
+  await tap('Close');
+  expect(await find('Remove photo 2')).toBeOnTheScreen();
+});
+
+test('a capture that is discarded while Submit checks the quota is not sent', async () => {
+  const learner = await aLearner();
+  await spendRuns(learner);
+  const phone = await openAppAs(learner);
+  await fill('Type a question', 'Tides');
+  await tap('Options');
+  await learner.watchAd();
+
+  const signal = Promise.withResolvers();
+  phone.signal = signal.promise;
+  await tap('Submit');
+  await goBack();
+  await tap('Discard');
+  signal.resolve();
+  await find('Runs left today: 1');
+  await openTab('History');
+  expect(query('Tides')).not.toBeOnTheScreen();
 });

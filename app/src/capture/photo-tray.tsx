@@ -1,17 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, Linking, StyleSheet, View } from 'react-native';
+import { Linking } from 'react-native';
 import { useIsPremium, useLimits } from '../account/use-me';
-import type { Photo } from '../device/photo-files';
 import { useStack } from '../navigation/routes';
 import { Button } from '../ui/button';
-import { Card, useSheetStyle } from '../ui/card';
-import { IconButton } from '../ui/icon-button';
+import { Card } from '../ui/card';
 import { NotebookPicture } from '../ui/notebook-picture';
 import { Notice } from '../ui/notice';
 import { Column, layout, Row } from '../ui/stack';
 import { Text } from '../ui/text';
-import { radius, space } from '../ui/theme';
+import { Thumbnails } from './thumbnails';
 import type { CapturePhotos } from './use-photos';
 
 export function PhotoTray({ capture }: { capture: CapturePhotos }): ReactElement {
@@ -52,11 +50,7 @@ export function PhotoTray({ capture }: { capture: CapturePhotos }): ReactElement
         </Card>
       ) : (
         <>
-          <Row gap="sm">
-            {photos.map((photo, index) => (
-              <Thumbnail key={photo.id} photo={photo} number={index + 1} onRemove={() => remove(photo)} />
-            ))}
-          </Row>
+          <Thumbnails photos={photos} onRemove={remove} />
           {hasRoom && sources}
         </>
       )}
@@ -78,40 +72,3 @@ export function PhotoTray({ capture }: { capture: CapturePhotos }): ReactElement
     </Column>
   );
 }
-
-function Thumbnail({
-  photo,
-  number,
-  onRemove,
-}: {
-  photo: Photo;
-  number: number;
-  onRemove(): void;
-}): ReactElement {
-  const { t } = useTranslation();
-  const sheet = useSheetStyle();
-  return (
-    <View style={[sheet, styles.thumbnail]}>
-      <Image
-        role="img"
-        alt={t('capture.photo', { number })}
-        source={{ uri: photo.uri }}
-        resizeMode="contain"
-        style={layout.fill}
-      />
-      <View style={[sheet, styles.remove]}>
-        <IconButton
-          icon="close"
-          color="ink"
-          label={t('capture.removePhoto', { number })}
-          onPress={onRemove}
-        />
-      </View>
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  thumbnail: { flex: 1, height: 180, overflow: 'hidden' },
-  remove: { position: 'absolute', top: space.xs, right: space.xs, borderRadius: radius.round },
-});

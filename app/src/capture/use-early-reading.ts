@@ -18,7 +18,6 @@ export function useEarlyReading(
     queryKey: ['early-reading', photos, highPrecision],
     queryFn: ({ signal }) => readEarly(account, { captureId, photos, highPrecision }, signal),
     enabled: isOnline && hasRuns && photos.length > 0,
-    gcTime: 0,
   });
   return { status: data, error };
 }

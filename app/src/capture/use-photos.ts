@@ -10,6 +10,7 @@ export interface CapturePhotos {
   problem: PickProblem | null;
   add(source: PhotoSource): Promise<void>;
   remove(photo: Photo): void;
+  removeAll(): void;
   /** From here on the photos belong to a run, so closing the screen leaves them on the server. */
   handOver(): void;
 }
@@ -43,9 +44,14 @@ export function usePhotos(): CapturePhotos {
     setPhotos(photos.filter((other) => other !== photo));
   }
 
+  function removeAll(): void {
+    uploads.removeFrom(captureId, 0);
+    setPhotos([]);
+  }
+
   function handOver(): void {
     isHandedOver.current = true;
   }
 
-  return { captureId, photos, problem, add, remove, handOver };
+  return { captureId, photos, problem, add, remove, removeAll, handOver };
 }

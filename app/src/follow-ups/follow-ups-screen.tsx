@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsPremium, useLimits } from '../account/use-me';
 import { useIsOnline } from '../device/use-device';
 import type { ScreenProps } from '../navigation/routes';
+import { useDiscardQuestion } from '../navigation/use-discard-question';
 import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
 import { Footer } from '../ui/footer';
@@ -25,6 +26,8 @@ export function FollowUpsScreen({ route, navigation }: ScreenProps<'FollowUps'>)
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
+  // A growing answer is followed until the learner scrolls, so that it never pulls away what they are reading.
+  const followsEnd = useRef(true);
   const isOnline = useIsOnline();
   const isPremium = useIsPremium();
   const limit = useLimits().followUps;
@@ -33,8 +36,10 @@ export function FollowUpsScreen({ route, navigation }: ScreenProps<'FollowUps'>)
   );
   const question = clipToCharacters(draft, TEXT_LIMITS.followUpQuestion).trim();
   const isFull = followUps.length >= limit;
+  useDiscardQuestion(question !== '' && !isFull);
 
   function send(): void {
+    followsEnd.current = true;
     if (isFull && !isPremium) navigation.navigate('Upgrade', { reason: 'followUps' });
     else ask(question);
   }
@@ -52,7 +57,10 @@ export function FollowUpsScreen({ route, navigation }: ScreenProps<'FollowUps'>)
       <ScrollView
         ref={scroller}
         keyboardShouldPersistTaps="handled"
-        onContentSizeChange={() => followUps.length > 0 && scroller.current?.scrollToEnd()}
+        onScrollBeginDrag={() => (followsEnd.current = false)}
+        onContentSizeChange={() =>
+          followUps.length > 0 && followsEnd.current && scroller.current?.scrollToEnd()
+        }
         contentContainerStyle={{ padding: space.lg, gap: space.xl }}
       >
         {followUps.length === 0 && (

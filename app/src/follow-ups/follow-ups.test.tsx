@@ -1,7 +1,7 @@
 import { expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { aLearner, server } from '../../../test/screens/server';
-import { askFollowUp, find, openAppAs, openResultAs, tap } from '../../../test/screens/steps';
+import { askFollowUp, fill, find, goBack, openAppAs, openResultAs, tap } from '../../../test/screens/steps';
 
 async function openThread(options?: { premium: boolean }) {
   const opened = await openResultAs(await aLearner(options));
@@ -54,4 +54,11 @@ test('a thread from another device is readable offline', async () => {
   await tap('Tides');
   await tap('Ask follow-up');
   expect(await screen.findByText('Why twice a day?')).toBeOnTheScreen();
+});
+
+test('leaving a half-typed question asks first', async () => {
+  await openThread();
+  await fill('Your follow-up', 'Why do we');
+  await goBack();
+  expect(await screen.findByText('Leave without sending?')).toBeOnTheScreen();
 });

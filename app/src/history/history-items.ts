@@ -1,5 +1,5 @@
 import { belongsInHistory, type ExplanationSummary } from '@homework/core';
-import type { RunProgress, RunStage } from '../runs/run';
+import { retriedIdOf, type RunProgress, type RunStage } from '../runs/run';
 
 export interface HistoryItem extends Pick<
   ExplanationSummary,
@@ -25,13 +25,14 @@ export function historyItems(
 ): HistoryItem[] {
   const running = runs.filter(({ run }) => synced.get(run.id)?.status !== 'done');
   const runningIds = new Set(running.map(({ run }) => run.id));
-  const settled = [...synced.values()].filter(({ id }) => !runningIds.has(id));
+  const retriedIds = runs.filter(({ stage }) => stage !== 'cancelled').map(({ run }) => retriedIdOf(run));
+  const settled = [...synced.values()].filter(({ id }) => !runningIds.has(id) && !retriedIds.includes(id));
   return [...running.flatMap(itemsOfRun), ...settled.filter(belongsInHistory).map(itemOfSummary)].sort(
     (a, b) => (a.createdAt < b.createdAt ? 1 : -1),
   );
 }
 
-export function itemOfSummary(summary: ExplanationSummary): HistoryItem {
+function itemOfSummary(summary: ExplanationSummary): HistoryItem {
   const { id, title, subject, bookmarked, createdAt, status, parentExplanationId } = summary;
   const state = status === 'done' || status === 'failed' ? status : 'working';
   return { id, title, subject, bookmarked, createdAt, state, isAnotherAngle: parentExplanationId !== null };

@@ -22,7 +22,11 @@ export function HistoryRow({ item, disabled }: { item: HistoryItem; disabled?: b
   const navigation = useStack();
   const deleteExplanation = useDeleteExplanation();
   const isOnline = useIsOnline();
-  const date = useFormat().shortDate(localDateAt(new Date(item.createdAt), useDevice().locale.timeZone()));
+  const device = useDevice();
+  const format = useFormat();
+  const day = localDateAt(new Date(item.createdAt), device.locale.timeZone());
+  const isThisYear = day.startsWith(String(device.now().getFullYear()));
+  const date = isThisYear ? format.shortDate(day) : format.longDate(day);
 
   const details: Record<HistoryItem['state'], string> = {
     waiting: isOnline ? t('run.waiting') : t('run.willSend'),

@@ -1,5 +1,6 @@
 import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useHasSynced } from '../account/use-me';
 import { useStack } from '../navigation/routes';
 import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
@@ -78,6 +79,7 @@ function NothingHere({
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useStack();
+  if (!useHasSynced()) return <Loading label={t('common.loading')} />;
   if (hasQuery)
     return <EmptyState icon="search" title={t('history.noMatch')} message={t('history.noMatchHint')} />;
   if (onlyBookmarks) {

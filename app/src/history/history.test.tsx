@@ -2,7 +2,16 @@ import { expect, test } from '@jest/globals';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { aBookOf, explainAll, markDaysAgo } from '../../../test/screens/given';
 import { aLearner } from '../../../test/screens/server';
-import { fill, find, goBack, openAppAs, openTab, query, tap } from '../../../test/screens/steps';
+import {
+  fill,
+  find,
+  goBack,
+  openAppAs,
+  openTab,
+  pullToRefresh,
+  query,
+  tap,
+} from '../../../test/screens/steps';
 
 async function openHistoryOf(titles: string[]) {
   const learner = await aLearner();
@@ -75,4 +84,11 @@ test('an explanation that was never opened here is readable after a cold start o
   await phone.restartApp();
   await tap('Tides');
   expect(await screen.findByText('The idea')).toBeOnTheScreen();
+});
+
+test('a pull to refresh that fails says so', async () => {
+  const { phone } = await openHistoryOf(['Tides']);
+  phone.loses = { requests: /./ };
+  await pullToRefresh();
+  expect(await screen.findByText("Couldn't reach the server")).toBeOnTheScreen();
 });

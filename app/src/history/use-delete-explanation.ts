@@ -5,7 +5,7 @@ import { useConfirm } from '../ui/use-confirm';
 /** Asks first, and resolves with whether it was deleted. */
 export function useDeleteExplanation(): (explanationId: string) => Promise<boolean> {
   const { t } = useTranslation();
-  const { runs, write } = useAccount();
+  const { runs } = useAccount();
   const confirm = useConfirm();
   const question = {
     title: t('history.deleteTitle'),
@@ -15,10 +15,7 @@ export function useDeleteExplanation(): (explanationId: string) => Promise<boole
 
   return async (explanationId) => {
     if (!(await confirm(question))) return false;
-    // Its submit may still be on the way, and only a cancel stops one that has not arrived.
-    if (runs.unsent().some((run) => run.id === explanationId)) await runs.cancel(explanationId);
-    await write({ kind: 'deleteExplanation', explanationId });
-    await runs.forget(explanationId);
+    await runs.delete(explanationId);
     return true;
   };
 }

@@ -25,7 +25,6 @@ export function useSearch(items: HistoryItem[], typed: string, bookmarked: boole
   const server = useInfiniteQuery({
     queryKey: ['search', q, bookmarked],
     enabled: isOnline && hasQuery,
-    gcTime: 0,
     initialPageParam: undefined as string | undefined,
     async queryFn({ pageParam, signal }) {
       await delay(TYPING_PAUSE_MS, { signal });

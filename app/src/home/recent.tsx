@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useMe } from '../account/use-me';
+import { useHasSynced } from '../account/use-me';
 import { HistoryRow } from '../history/history-row';
 import { useHistory } from '../history/use-history';
 import { useStack } from '../navigation/routes';
@@ -14,7 +14,7 @@ const SHOWN = 4;
 export function Recent(): ReactElement {
   const { t } = useTranslation();
   const navigation = useStack();
-  const hasSynced = useMe().isSuccess;
+  const hasSynced = useHasSynced();
   const items = useHistory().slice(0, SHOWN);
 
   if (items.length === 0) {

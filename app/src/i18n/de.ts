@@ -21,6 +21,7 @@ export const de: Translation = {
   },
   sync: {
     undone: 'Eine Änderung wurde zurückgenommen',
+    later: 'Deine Änderungen werden später synchronisiert.',
     notStored: 'Speichern auf dem Handy fehlgeschlagen',
     notOpened: 'Dein Heft ließ sich nicht öffnen',
     freeSpace: 'Gib Speicherplatz frei und versuch es noch einmal.',

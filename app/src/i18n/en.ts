@@ -19,6 +19,7 @@ export const en = {
   },
   sync: {
     undone: 'A change was undone',
+    later: 'Your changes are kept and will sync later.',
     notStored: "Couldn't save on this phone",
     notOpened: "Couldn't open your saved work",
     freeSpace: 'Free some storage space, then try again.',

@@ -21,6 +21,7 @@ export const es: Translation = {
   },
   sync: {
     undone: 'Se deshizo un cambio',
+    later: 'Tus cambios se guardan y se sincronizarán luego.',
     notStored: 'No se pudo guardar en este teléfono',
     notOpened: 'No se pudo abrir tu cuaderno',
     freeSpace: 'Libera espacio y vuelve a intentarlo.',

@@ -21,6 +21,7 @@ export const fr: Translation = {
   },
   sync: {
     undone: 'Une modification a été annulée',
+    later: 'Tes modifications seront synchronisées plus tard.',
     notStored: 'Impossible d’enregistrer sur ce téléphone',
     notOpened: 'Impossible d’ouvrir ton cahier',
     freeSpace: 'Libère de l’espace de stockage, puis réessaie.',

@@ -21,6 +21,7 @@ export const ja: OneFormTranslation = {
   },
   sync: {
     undone: '変更が取り消されました',
+    later: '変更は保存され、あとで同期されます。',
     notStored: 'このスマホに保存できませんでした',
     notOpened: 'ノートを開けませんでした',
     freeSpace: '空き容量を増やして、もう一度お試しください。',

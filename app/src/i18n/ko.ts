@@ -21,6 +21,7 @@ export const ko: OneFormTranslation = {
   },
   sync: {
     undone: '변경 내용이 취소됐어요',
+    later: '변경 내용은 저장했다가 나중에 동기화해요.',
     notStored: '휴대폰에 저장하지 못했어요',
     notOpened: '노트를 열지 못했어요',
     freeSpace: '저장 공간을 확보한 뒤 다시 시도해 주세요.',

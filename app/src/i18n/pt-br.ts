@@ -21,6 +21,7 @@ export const ptBR: Translation = {
   },
   sync: {
     undone: 'Uma alteração foi desfeita',
+    later: 'Suas alterações estão salvas e serão sincronizadas.',
     notStored: 'Não foi possível salvar neste celular',
     notOpened: 'Não foi possível abrir seu caderno',
     freeSpace: 'Libere espaço e tente de novo.',

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 type DateFormat = (date: LocalDate) => string;
 
-export interface Format {
+interface Format {
   shortDate: DateFormat;
   numericDate: DateFormat;
   longDate: DateFormat;

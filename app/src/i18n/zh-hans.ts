@@ -21,6 +21,7 @@ export const zhHans: OneFormTranslation = {
   },
   sync: {
     undone: '一项更改已撤销',
+    later: '更改已保存，稍后会同步。',
     notStored: '无法保存到这部手机',
     notOpened: '无法打开你的笔记本',
     freeSpace: '请清理存储空间后重试。',

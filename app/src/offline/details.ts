@@ -40,6 +40,11 @@ export class Details {
     for (const key of keys) this.show(key, null);
   }
 
+  /** Whether a screen is showing this record, or waiting for it. */
+  isOpen(kind: DetailKind, explanationId: string): boolean {
+    return this.queries.getQueryState([detailKey(kind, explanationId)]) !== undefined;
+  }
+
   /** Hands a record to the screens that have it open, unless a long poll gave them a later version. */
   show(key: string, detail: DetailKinds[DetailKind] | null): void {
     const open = this.queries.getQueryState<{ version?: number } | null>([key]);

@@ -45,6 +45,27 @@ test('writes keep their order across a restart, even if the clock is set back', 
   expect(account.outbox.unsent().map(({ write }) => write.book.title)).toEqual(['First', 'Second']);
 });
 
+test('a clock that was ahead for a while does not date later writes', async () => {
+  const handset = await aHandsetThatGets();
+  const account = await launchAccount(handset, session);
+  for (const time of ['2031-01-01T08:00Z', '2027-02-01T08:00Z']) {
+    handset.clock.set(time);
+    await account.write({ kind: 'setTimeZone', timeZone: 'UTC' });
+  }
+  await account.write(newBook());
+  expect(account.outbox.unsent().at(-1).write.at).toMatch(/^2027-02-01/);
+});
+
+test('a change to a book waits behind an earlier one that has to wait', async () => {
+  const handset = await aHandsetThatGets();
+  const account = await launchAccount(handset, session);
+  const creation = newBook();
+  await account.write(creation);
+  await account.write({ kind: 'editBook', bookId: creation.book.id, edit: { title: 'Algebra' } });
+  await account.sync.now();
+  expect(handset.calls).not.toContain(`PATCH /books/${creation.book.id}`);
+});
+
 test("only a book's latest page order waits in the outbox", async () => {
   const account = await launchAccount(await aHandsetThatGets(), session);
   const bookId = randomUUID();

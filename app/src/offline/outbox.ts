@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit';
 import type { Change, Write } from '../api/writes';
 import type { Device } from '../device/device';
 import type { Collection } from './collection';
@@ -21,15 +22,10 @@ function replaces(change: Change, earlier: Change): boolean {
 
 /** The learner's changes that the phone's copy does not hold yet. */
 export class Outbox {
-  private lastTime: number;
-
   constructor(
     readonly entries: Collection<OutboxEntry>,
     private readonly device: Pick<Device, 'newId' | 'now'>,
-  ) {
-    const last = this.all().at(-1);
-    this.lastTime = last ? Date.parse(last.write.at) : 0;
-  }
+  ) {}
 
   all(): OutboxEntry[] {
     return inOrderMade(this.entries.getState());
@@ -40,12 +36,14 @@ export class Outbox {
   }
 
   add(change: Change): Promise<void> {
-    // Each write is later than the one before, even within a millisecond or after the clock is set back.
-    this.lastTime = Math.max(this.lastTime + 1, this.device.now().getTime());
-    const write = { ...change, at: new Date(this.lastTime).toISOString() };
+    const [replaced, waiting] = partition(this.all(), (entry) => replaces(change, entry.write));
+    // A write is later than those that wait before it, even within a millisecond or after the clock is set back.
+    const last = waiting.at(-1);
+    const time = Math.max(this.device.now().getTime(), last ? Date.parse(last.write.at) + 1 : 0);
+    const write = { ...change, at: new Date(time).toISOString() };
     return this.entries.change({
       put: [{ id: this.device.newId(), write, isAccepted: false }],
-      remove: this.idsWhere((entry) => replaces(change, entry.write)),
+      remove: replaced.map((entry) => entry.id),
     });
   }
 
@@ -58,10 +56,7 @@ export class Outbox {
   }
 
   dropAccepted(): Promise<void> {
-    return this.entries.change({ remove: this.idsWhere((entry) => entry.isAccepted) });
-  }
-
-  private idsWhere(matches: (entry: OutboxEntry) => boolean): string[] {
-    return [...this.entries.getState().values()].filter(matches).map((entry) => entry.id);
+    const accepted = this.all().filter((entry) => entry.isAccepted);
+    return this.entries.change({ remove: accepted.map((entry) => entry.id) });
   }
 }

@@ -17,7 +17,10 @@ const isWorthStoring = ({ queryKey, state }: Query): boolean =>
 export async function openQueries(storage: AccountStorage): Promise<QueryClient> {
   // The API client does the retrying, and most queries read the phone's storage, which needs no network.
   const options = { retry: false, networkMode: 'always' } as const;
-  const queryClient = new QueryClient({ defaultOptions: { queries: options, mutations: options } });
+  // Only the small queries outlive their screens.
+  const queryClient = new QueryClient({
+    defaultOptions: { queries: { ...options, gcTime: 0 }, mutations: options },
+  });
   queryClient.setQueryDefaults([SMALL], { gcTime: Infinity });
 
   const [, restored] = persistQueryClient({

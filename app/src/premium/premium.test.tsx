@@ -38,6 +38,16 @@ test('an ad that ends offline still grants its run later', async () => {
   await waitFor(async () => expect(await learner.runsLeft()).toBe(1));
 });
 
+test('an ad still grants its run if the app is killed on bad signal as it ends', async () => {
+  const { phone } = await openQuotaSheet({ loses: { requests: /redeem$/ } });
+  await tap('Watch ad for 1 run');
+  await tap('Watch to the end');
+  phone.killApp();
+  phone.loses = {};
+  await phone.restartApp();
+  expect(await find('Runs left today: 1')).toBeOnTheScreen();
+});
+
 test('a build with no ad network offers no ad', async () => {
   await openQuotaSheet({ hasAdNetwork: false });
   await find('Go Premium');
@@ -95,5 +105,22 @@ test('the free limits return at the first launch after expiry', async () => {
   await server.advanceClock({ days: 32 });
   await phone.restartApp();
   expect(await screen.findByText('0/300')).toBeOnTheScreen();
+  expect(await find('Runs left today: 5')).toBeOnTheScreen();
+});
+
+test('a phone whose clock is a day ahead shows the runs that the server counts', async () => {
+  const learner = await aLearner();
+  await spendRuns(learner, 2);
+  const phone = await openAppAs(learner);
+  phone.clock.advance({ days: 1 });
+  await phone.restartApp();
+  expect(await find('Runs left today: 3')).toBeOnTheScreen();
+});
+
+test('offline, a new day shows a full allowance', async () => {
+  const { phone } = await openQuotaSheet();
+  phone.setOnline(false);
+  phone.clock.advance({ days: 1 });
+  await phone.restartApp();
   expect(await find('Runs left today: 5')).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import type { Attempt } from '@homework/core';
 
-export type Grade = 'right' | 'wrong' | 'awaiting';
+type Grade = 'right' | 'wrong' | 'awaiting';
 
 export function gradeOf({ correct }: Pick<Attempt, 'correct'>): Grade {
   if (correct === null) return 'awaiting';

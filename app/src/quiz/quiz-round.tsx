@@ -2,6 +2,7 @@ import { clipToCharacters, TEXT_LIMITS, type Question } from '@homework/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../account/use-account';
+import { useDiscardQuestion } from '../navigation/use-discard-question';
 import { RichText } from '../rich-text/rich-text';
 import { Button } from '../ui/button';
 import { LimitedField } from '../ui/limited-field';
@@ -34,6 +35,7 @@ export function QuizRound({
   const { write, report } = useAccount();
   const [{ turn, typed, isAnswered }, setState] = useState({ turn: 0, typed: '', isAnswered: false });
   const question = questions.find(({ id }) => id === questionIds[turn]);
+  useDiscardQuestion(!isAnswered && typed.trim() !== '');
   if (!question) return null;
 
   const isLast = turn === questionIds.length - 1;

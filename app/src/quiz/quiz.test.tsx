@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { answerQuestion, takeQuiz } from '../../../test/screens/quiz-steps';
 import { aLearner, server } from '../../../test/screens/server';
-import { openAppAs, openResultAs, query, tap } from '../../../test/screens/steps';
+import { fill, goBack, openAppAs, openResultAs, query, tap } from '../../../test/screens/steps';
 
 async function answerFirst(count: number) {
   for (let number = 1; number <= count; number += 1) {
@@ -41,6 +41,29 @@ test('a written answer given offline awaits grading until the phone is online', 
   expect(await screen.findByText('Awaiting grading')).toBeOnTheScreen();
   phone.setOnline(true);
   expect(await screen.findByText('Correct')).toBeOnTheScreen();
+});
+
+test('the server is not asked for a grade while the answer has not reached it', async () => {
+  const learner = await aLearner();
+  await learner.quiz((await learner.explain({ typedText: 'Tides' })).id);
+  const phone = await openAppAs(learner, { loses: { requests: /grade$/ } });
+  await tap('Tides');
+  await tap('Quiz');
+  await answerFirst(3);
+  await answerQuestion(4);
+  await screen.findByText('Awaiting grading');
+  phone.calls.length = 0;
+  await waitFor(() => expect(phone.calls).toContain('GET /sync'));
+  expect(phone.calls.filter((call) => call.endsWith('/quiz'))).toEqual([]);
+});
+
+test('leaving a half-typed answer asks first', async () => {
+  await openResultAs(await aLearner());
+  await tap('Quiz');
+  await answerFirst(3);
+  await fill('Your answer', 'Add 4, then');
+  await goBack();
+  expect(await screen.findByText('Leave without sending?')).toBeOnTheScreen();
 });
 
 test('a half-finished quiz resumes after a restart with no network', async () => {

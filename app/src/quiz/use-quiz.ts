@@ -1,4 +1,4 @@
-import type { Attempt, Question } from '@homework/core';
+import type { Attempt, Question, Quiz } from '@homework/core';
 import { useCallback } from 'react';
 import { useAccount, useDetail, useOutboxWrites } from '../account/use-account';
 import { ApiProblem } from '../api/api-problem';
@@ -17,6 +17,13 @@ function awaitsGrading(attempt: Attempt | null): boolean {
   return attempt !== null && attempt.userAnswer !== null && attempt.correct === null;
 }
 
+function awaitsModel({ status, questions }: Quiz): boolean {
+  return (
+    status !== 'done' ||
+    questions.some((question) => awaitsGrading(question) || awaitsGrading(question.retry))
+  );
+}
+
 /** The phone's copy of a quiz. The server is watched only while it has the quiz to write or an answer to grade. */
 export function useQuiz(explanationId: string): QuizView {
   const { api, details, sync } = useAccount();
@@ -25,8 +32,8 @@ export function useQuiz(explanationId: string): QuizView {
   const { data: quiz, isPending } = useDetail('quiz', explanationId);
   const questions =
     quiz?.status === 'done' ? quiz.questions.map((question) => questionWithWrites(question, writes)) : null;
-  const needsServer =
-    !questions || questions.some((question) => awaitsGrading(question) || awaitsGrading(question.retry));
+  // An answer that is still in the outbox does not count: the server would have nothing to hold the poll for.
+  const needsServer = !quiz || awaitsModel(quiz);
 
   const follow = useCallback(
     async (signal: AbortSignal) => {
@@ -34,6 +41,7 @@ export function useQuiz(explanationId: string): QuizView {
       while (latest.status !== 'failed') {
         details.show(detailKey('quiz', explanationId), latest);
         if (latest.status === 'done') void sync.now();
+        if (!awaitsModel(latest)) return;
         latest = await api.waitForQuiz(explanationId, latest.version, signal);
       }
       throw new ApiProblem('busy');

@@ -1,33 +1,33 @@
+import type { Quota } from '@homework/core';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useAccount } from '../account/use-account';
-import { isPassing, problemKindOf } from '../api/api-problem';
+import { ApiProblem } from '../api/api-problem';
 import type { RewardedAd } from '../device/rewarded-ad';
 import { useDevice } from '../device/use-device';
+import { QUOTA_KEY } from '../offline/small-queries';
 
 export type AdResult = 'granted' | 'queued' | 'skipped';
 
 export function useWatchAd(): UseMutationResult<AdResult, Error, RewardedAd> {
-  const { api, write, sync, runs, report } = useAccount();
-  const device = useDevice();
+  const { api, write, sync, outbox, queries, report } = useAccount();
+  const { newId } = useDevice();
 
   async function watch(ad: RewardedAd): Promise<AdResult> {
-    const ticketId = device.newId();
+    const ticketId = newId();
     await api.takeAdTicket(ticketId);
     const outcome = await ad.show(ticketId);
     if (outcome.status === 'skipped') return 'skipped';
 
-    const redemption = { kind: 'redeemAd', ticketId, receipt: outcome.receipt } as const;
-    try {
-      await api.write({ ...redemption, at: device.now().toISOString() });
-    } catch (error) {
-      if (!isPassing(problemKindOf(error))) throw error;
-      // The ad was watched, so a lost connection must not lose its run.
-      await write(redemption);
-      return 'queued';
-    }
-    report('ad_run_granted');
+    const before = queries.getQueryData<Quota>(QUOTA_KEY);
+    // The ad was watched, so its run must outlive a lost connection and a closed app.
+    await write({ kind: 'redeemAd', ticketId, receipt: outcome.receipt });
     await sync.now();
-    runs.resumeAll();
+    if (outbox.all().some((entry) => entry.write.kind === 'redeemAd')) return 'queued';
+
+    const after = queries.getQueryData<Quota>(QUOTA_KEY);
+    const earnedNothing = after?.date === before?.date && after?.adRunsEarned === before?.adRunsEarned;
+    if (earnedNothing) throw new ApiProblem('ad_not_completed');
+    report('ad_run_granted');
     return 'granted';
   }
 

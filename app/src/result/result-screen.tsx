@@ -17,7 +17,7 @@ import { useExplanation } from './use-explanation';
 export function ResultScreen({ route, navigation }: ScreenProps<'Result'>): ReactElement | null {
   const { t } = useTranslation();
   const { explanationId } = route.params;
-  const { stage, explanation, heldBy } = useExplanation(explanationId);
+  const { stage, explanation } = useExplanation(explanationId);
   const done = stage === 'done' ? explanation : null;
   const isDone = done !== null;
 
@@ -28,7 +28,7 @@ export function ResultScreen({ route, navigation }: ScreenProps<'Result'>): Reac
   }, [navigation, isDone, explanationId]);
 
   if (stage === 'loading') return null;
-  if (stage === 'pending') return <RunWaiting runId={explanationId} heldBy={heldBy} />;
+  if (stage === 'pending') return <RunWaiting runId={explanationId} />;
   if (stage === 'failed' || stage === 'cancelled' || stage === 'gone') {
     return <RunEnding runId={explanationId} stage={stage} explanation={explanation} />;
   }

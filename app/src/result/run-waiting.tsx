@@ -1,28 +1,42 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 import { useAccount } from '../account/use-account';
-import type { ProblemKind } from '../api/api-problem';
-import { useIsOnline } from '../device/use-device';
+import { isBadPhoto, needsPremium } from '../api/api-problem';
+import { Thumbnails } from '../capture/thumbnails';
+import { useDevice, useIsOnline } from '../device/use-device';
 import { useStack } from '../navigation/routes';
 import { GoPremiumButton } from '../premium/go-premium-button';
+import { plainTextOf } from '../rich-text/plain-text';
+import type { Run } from '../runs/run';
 import { Button } from '../ui/button';
+import { Card } from '../ui/card';
 import { EmptyState } from '../ui/empty-state';
 import { Screen } from '../ui/screen';
+import { Text } from '../ui/text';
 import { useAnnouncement } from '../ui/use-announcement';
-
-const NEEDS_PREMIUM: (ProblemKind | null)[] = ['premium_required', 'too_many_photos', 'text_too_long'];
+import { useConfirm } from '../ui/use-confirm';
 
 /** A run that is safe on the phone but not sent, and why. */
-export function RunWaiting({ runId, heldBy }: { runId: string; heldBy: ProblemKind | null }): ReactElement {
+export function RunWaiting({ runId }: { runId: string }): ReactElement {
   const { t } = useTranslation();
   const { runs } = useAccount();
   const navigation = useStack();
+  const confirm = useConfirm();
+  const { run, heldBy = null } = useStore(runs.progress, (progress) => progress[runId]) ?? {};
   const reason = useIsOnline() ? heldBy : null;
   const title = reason ? t('run.waiting') : t('run.willSend');
   useAnnouncement(title);
 
+  async function discard(): Promise<void> {
+    const question = { title: t('discard.title'), message: t('discard.message') };
+    if (!(await confirm({ ...question, confirmLabel: t('discard.confirm') }))) return;
+    navigation.goBack();
+    await runs.cancel(runId);
+  }
+
   return (
-    <Screen>
+    <Screen footer={<Button kind="secondary" label={t('common.done')} onPress={navigation.goBack} />}>
       <EmptyState
         icon="cloud-upload"
         title={title}
@@ -31,12 +45,32 @@ export function RunWaiting({ runId, heldBy }: { runId: string; heldBy: ProblemKi
         {reason === 'no_runs_left' && (
           <Button label={t('run.getMore')} onPress={() => navigation.navigate('Quota')} />
         )}
-        {NEEDS_PREMIUM.includes(reason) && <GoPremiumButton onPress={() => navigation.navigate('Paywall')} />}
-        {reason && (
+        {needsPremium(reason) && <GoPremiumButton onPress={() => navigation.navigate('Paywall')} />}
+        {reason && !isBadPhoto(reason) && (
           <Button kind="secondary" label={t('common.tryAgain')} onPress={() => runs.resume(runId)} />
         )}
-        <Button kind="danger" label={t('common.cancel')} onPress={() => runs.cancel(runId)} />
+        {run && <WhatWaits run={run} />}
+        <Button kind="danger" icon="trash-outline" label={t('discard.confirm')} onPress={discard} />
       </EmptyState>
     </Screen>
+  );
+}
+
+function WhatWaits({ run: { title, submission } }: { run: Run }): ReactElement | null {
+  const { photoFiles } = useDevice();
+  if (!submission) return null;
+
+  const { request, photoIds } = submission;
+  const photos = photoIds.map((id) => ({ id, uri: photoFiles.keptUri(id) }));
+  const text = 'typedText' in request ? request.typedText : plainTextOf(title);
+  return (
+    <>
+      {photos.length > 0 && <Thumbnails photos={photos} />}
+      {text !== '' && (
+        <Card>
+          <Text selectable>{text}</Text>
+        </Card>
+      )}
+    </>
   );
 }

@@ -1,13 +1,11 @@
 import type { Explanation } from '@homework/core';
 import { useStore } from 'zustand';
 import { useAccount, useDetail, useRecords } from '../account/use-account';
-import type { ProblemKind } from '../api/api-problem';
 import type { RunStage } from '../runs/run';
 
-export interface ExplanationView {
+interface ExplanationView {
   stage: RunStage | 'loading' | 'gone';
   explanation: Explanation | null;
-  heldBy: ProblemKind | null;
 }
 
 /** An explanation as it stands: from its run while this phone follows one, and else from the phone's copy. */
@@ -17,12 +15,8 @@ export function useExplanation(id: string): ExplanationView {
   const { data: stored, isPending } = useDetail('explanation', id);
 
   // The copy has the last word: a run that was cancelled too late is done all the same.
-  if (summary && stored?.status === 'done') return { stage: 'done', explanation: stored, heldBy: null };
+  if (summary && stored?.status === 'done') return { stage: 'done', explanation: stored };
   if (progress) return progress;
-  if (!summary || !stored) return { stage: isPending ? 'loading' : 'gone', explanation: null, heldBy: null };
-  return {
-    stage: summary.status === 'pending' ? stored.step : summary.status,
-    explanation: stored,
-    heldBy: null,
-  };
+  if (!summary || !stored) return { stage: isPending ? 'loading' : 'gone', explanation: null };
+  return { stage: summary.status === 'pending' ? stored.step : summary.status, explanation: stored };
 }

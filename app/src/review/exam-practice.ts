@@ -4,7 +4,7 @@ import { orderBy, uniq } from 'es-toolkit';
 /** How many days before an exam get extra practice. */
 export const PRACTICE_DAYS = 14;
 
-export interface ExamPage {
+interface ExamPage {
   explanationId: string;
   marks: Mark[];
   quizMisses: number;

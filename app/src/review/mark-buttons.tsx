@@ -25,6 +25,7 @@ export function MarkButtons({ explanationId, kinds = MarkKind.options }: MarkBut
   const mark = useMark();
   const log = useRecords().markLogs.get(explanationId);
   const madeToday = (log?.marks ?? []).filter(({ localDate }) => localDate === today).map(({ kind }) => kind);
+  const dueDate = log && reviewItemOf(log).nextDueDate;
 
   return (
     <Column gap="sm">
@@ -44,9 +45,9 @@ export function MarkButtons({ explanationId, kinds = MarkKind.options }: MarkBut
           );
         })}
       </Row>
-      {log && (
+      {dueDate && (
         <Text variant="small" color="inkSoft" centered>
-          {t('review.next', { date: format.dayAndDate(reviewItemOf(log).nextDueDate) })}
+          {dueDate > today ? t('review.next', { date: format.dayAndDate(dueDate) }) : t('review.dueToday')}
         </Text>
       )}
     </Column>

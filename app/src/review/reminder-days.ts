@@ -4,7 +4,7 @@ import { range } from 'es-toolkit';
 /** Covers the longest interval, and stays under the 64 notifications that iOS keeps. */
 const DAYS_AHEAD = 32;
 
-export interface ReminderDay {
+interface ReminderDay {
   at: Date;
   dueCount: number;
 }

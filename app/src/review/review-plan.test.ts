@@ -23,6 +23,10 @@ test('overdue items are due today, longest due first', () => {
 });
 
 test('a mark stays on the day on which it was made, whatever day that was in UTC', () => {
-  const { markLogs } = recordsWith(read('a', '2027-06-21', '2027-06-20T23:10:00Z'));
-  expect(Object.keys(marksByDay(markLogs))).toEqual(['2027-06-21']);
+  const records = recordsWith(read('a', '2027-06-21', '2027-06-20T23:10:00Z'));
+  expect(Object.keys(marksByDay(records))).toEqual(['2027-06-21']);
+});
+
+test('a mark stays off the calendar until sync has brought its explanation', () => {
+  expect(marksByDay({ ...recordsWith(read('a', '2027-06-21')), explanations: new Map() })).toEqual({});
 });

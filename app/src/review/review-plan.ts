@@ -31,8 +31,9 @@ export function dueToday(records: Records, today: LocalDate): string[] {
   return [...due.filter(wasMissed), ...due.filter((id) => !wasMissed(id))];
 }
 
-export function marksByDay(markLogs: Records['markLogs']): Record<LocalDate, Mark[]> {
-  const marks = [...markLogs.values()].flatMap((log) => log.marks);
+export function marksByDay({ markLogs, explanations }: Records): Record<LocalDate, Mark[]> {
+  // A first sync may bring a mark before its explanation.
+  const marks = [...markLogs.values()].filter(({ id }) => explanations.has(id)).flatMap((log) => log.marks);
   return groupBy(marks, (mark) => mark.localDate);
 }
 

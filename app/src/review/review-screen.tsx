@@ -33,7 +33,7 @@ export function ReviewScreen(): ReactElement {
   const [chosenDay, setChosenDay] = useState<LocalDate | null>(null);
   const day = chosenDay ?? today;
   const due = useMemo(() => dueByDay(records, today), [records, today]);
-  const marks = useMemo(() => marksByDay(records.markLogs), [records.markLogs]);
+  const marks = useMemo(() => marksByDay(records), [records]);
   const dueCount = due[today]?.length ?? 0;
 
   const entriesOn = (date: LocalDate): DayEntry[] => [

@@ -50,6 +50,13 @@ test('a past day lists its marks, and each opens its Result', async () => {
   expect(await find('Show answer')).toBeOnTheScreen();
 });
 
+test('an overdue Result is due today, not on a day that has passed', async () => {
+  await openAppAs((await aLearnerWithDue(['Tides'])).learner);
+  await tap('Tides');
+  await find('Mark read');
+  expect(screen.getByText('Due today')).toBeOnTheScreen();
+});
+
 test('the progress record adds up every mark', async () => {
   const { learner, quizzes } = await aLearnerWithDue(['Tides', 'Magnets']);
   await markDaysAgo(learner, quizzes[0].explanationId, 100, 'memorized');

@@ -33,6 +33,7 @@ export function useReminders(): void {
     }));
     if (isEqual(reminders, scheduled.current)) return;
     scheduled.current = reminders;
-    void device.reminders.replaceAll(reminders);
+    // If the system refuses, the next change tries again.
+    device.reminders.replaceAll(reminders).catch(() => (scheduled.current = null));
   }, [t, device, records, today, time]);
 }

@@ -47,7 +47,7 @@ export const runMachine = setup({
 }).createMachine({
   context: ({ input }) => ({ ...input, explanation: null, heldBy: null }),
   initial: 'pending',
-  on: { cancel: '.cancelled' },
+  on: { cancel: '.cancelled', deleted: '.cancelled' },
   states: {
     pending: {
       always: [
@@ -71,10 +71,7 @@ export const runMachine = setup({
     },
     accepted: {
       invoke: { src: 'follow', input: ({ context }) => context },
-      on: {
-        progressed: { actions: assign(({ event }) => ({ explanation: event.explanation })) },
-        deleted: 'cancelled',
-      },
+      on: { progressed: { actions: assign(({ event }) => ({ explanation: event.explanation })) } },
       always: [
         { guard: { type: 'hasStatus', params: 'done' }, target: 'done' },
         { guard: { type: 'hasStatus', params: 'failed' }, target: 'failed', actions: 'onFailed' },

@@ -31,3 +31,9 @@ export interface RunContext {
 export interface RunProgress extends RunContext {
   stage: RunStage;
 }
+
+/** The failed run whose place this one takes, if it is a retry. */
+export function retriedIdOf({ submission }: Run): string | null {
+  const request = submission?.request;
+  return request && 'failedExplanationId' in request ? request.failedExplanationId : null;
+}

@@ -3,7 +3,15 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { spendRuns } from '../../../test/screens/given';
 import { aLearner, server } from '../../../test/screens/server';
-import { find, openAppAs, query, submitPhoto, submitQuestion, tap } from '../../../test/screens/steps';
+import {
+  find,
+  goBack,
+  openAppAs,
+  query,
+  submitPhoto,
+  submitQuestion,
+  tap,
+} from '../../../test/screens/steps';
 
 async function openApp() {
   const learner = await aLearner();
@@ -63,6 +71,18 @@ test('a failed model says Busy, and Retry takes the place of the failed run', as
   await find('Show answer');
   expect((await learner.get('/explanations')).items).toMatchObject([{ status: 'done' }]);
   expect(await learner.runsLeft()).toBe(4);
+});
+
+test('offline, a Retry waits in the place of the failed run', async () => {
+  await server.modelFails('explain');
+  const learner = await aLearner();
+  await learner.explain({ typedText: 'Tides' });
+  const phone = await openAppAs(learner);
+  await tap('Tides');
+  phone.setOnline(false);
+  await tap('Retry');
+  await tap('Done');
+  expect(await find('Tides')).toHaveTextContent(/Will send when online/);
 });
 
 test('the start and the failure of a run are reported', async () => {
@@ -170,4 +190,30 @@ test('a full phone says so at Submit, and keeps what was typed', async () => {
   await screen.findByText("Couldn't save on this phone");
   await tap('OK');
   expect(await screen.findByLabelText('Type a question')).toHaveDisplayValue('Tides');
+});
+
+test('a queued photo that proves unreadable is not dropped without a word', async () => {
+  const { phone } = await openApp();
+  phone.setOnline(false);
+  await submitPhoto(phone, '');
+  await screen.findByText('Will send when online');
+  await goBack();
+  phone.setOnline(true);
+  expect(await screen.findByText(/Couldn't read this/)).toBeOnTheScreen();
+});
+
+test('a waiting capture shows its photo', async () => {
+  const { phone } = await openApp();
+  phone.setOnline(false);
+  await submitPhoto(phone);
+  await screen.findByText('Will send when online');
+  expect(screen.getByLabelText('Photo 1')).toBeOnTheScreen();
+});
+
+test('a waiting capture is thrown away only after a question', async () => {
+  const { phone } = await openApp();
+  phone.setOnline(false);
+  await submitQuestion();
+  await tap('Discard');
+  expect(await screen.findByText('What you added here will be lost.')).toBeOnTheScreen();
 });

@@ -8,19 +8,20 @@ import {
 import { omit } from 'es-toolkit';
 import { createActor, type Actor } from 'xstate';
 import { createStore } from 'zustand/vanilla';
-import { isBadPhoto } from '../api/api-problem';
+import { isBadPhoto, needsPremium, needsRun } from '../api/api-problem';
 import type { Change } from '../api/writes';
 import type { Device } from '../device/device';
 import type { Photo } from '../device/photo-files';
-import type { Collection } from '../offline/collection';
 import type { SyncLoop } from '../offline/sync-loop';
+import type { Standing } from '../offline/sync-once';
 import type { Run, RunProgress } from './run';
 import { progressOf, runMachine } from './run-machine';
+import type { StoredRuns } from './stored-runs';
 import type { SubmitParts } from './submit-run';
 
-export interface RunsParts extends SubmitParts {
+interface RunsParts extends SubmitParts {
   device: Pick<Device, 'photoFiles' | 'network' | 'now'>;
-  stored: Collection<Run>;
+  stored: StoredRuns;
   sync: SyncLoop;
   write(change: Change): Promise<void>;
   report(event: EventName): void;
@@ -35,13 +36,12 @@ export class Runs {
   private isStopped = false;
 
   constructor(private readonly parts: RunsParts) {
-    for (const run of parts.stored.getState().values()) this.drive(run);
+    for (const run of parts.stored.all()) this.drive(run);
   }
 
   /** Resolves once the run is safe on the phone. It goes on from there by itself. */
   async start(request: RunRequest, title: string, photos: Photo[] = []): Promise<void> {
     const { device, stored } = this.parts;
-    await Promise.all(photos.map((photo) => device.photoFiles.keep(photo)));
     const run: Run = {
       id: request.id,
       title: clipToCharacters(title, TEXT_LIMITS.explanationTitle),
@@ -49,7 +49,7 @@ export class Runs {
       submission: { request, photoIds: photos.map((photo) => photo.id) },
       wentUnanswered: false,
     };
-    await stored.change({ put: [run] });
+    await stored.add(run, photos);
     this.drive(run);
   }
 
@@ -57,10 +57,18 @@ export class Runs {
     this.tell(id, 'resume');
   }
 
-  /** For when a connection, a new day or a new plan may let pending runs through. */
+  /** For when the connection is back, or the learner asks for another try. */
   resumeAll(): void {
     for (const { run, heldBy } of Object.values(this.progress.getState())) {
       if (!isBadPhoto(heldBy)) this.resume(run.id);
+    }
+  }
+
+  /** Sends the runs for which a new day, a refund, an ad or a purchase has made room. */
+  resumeWhatFits({ runsLeft, isPremium }: Standing): void {
+    if (runsLeft === 0) return;
+    for (const { run, heldBy } of Object.values(this.progress.getState())) {
+      if (needsRun(heldBy) || (isPremium && needsPremium(heldBy))) this.resume(run.id);
     }
   }
 
@@ -68,14 +76,22 @@ export class Runs {
   async cancel(id: string): Promise<void> {
     this.tell(id, 'cancel');
     await this.parts.write({ kind: 'cancelRun', explanationId: id });
-    await this.unstore(id);
+    await this.parts.stored.remove(id);
+  }
+
+  /** Deletes an explanation, however far its run has come. */
+  async delete(id: string): Promise<void> {
+    // Its submit may still be on the way, and only a cancel stops one that has not arrived.
+    if (this.parts.stored.get(id)?.submission) await this.cancel(id);
+    await this.parts.write({ kind: 'deleteExplanation', explanationId: id });
+    await this.forget(id);
   }
 
   async forget(id: string): Promise<void> {
     this.actors.get(id)?.stop();
     this.actors.delete(id);
     for (const store of [this.progress, this.milestones]) store.setState((runs) => omit(runs, [id]), true);
-    await this.unstore(id);
+    await this.parts.stored.remove(id);
   }
 
   endedIds(): string[] {
@@ -86,9 +102,10 @@ export class Runs {
   catchUp(endedIds: string[], synced: ReadonlyMap<string, ExplanationSummary>): void {
     if (this.isStopped) return;
     for (const id of endedIds) {
-      // An unanswered run stays, with Retry, unless the server turns out to have finished it.
-      const awaitsRetry = this.storedRun(id)?.wentUnanswered && synced.get(id)?.status !== 'done';
-      if (!awaitsRetry) void this.forget(id);
+      // An unanswered run stays, with Retry, unless the server turns out to have seen it to its end.
+      const status = synced.get(id)?.status;
+      const endedOnServer = status === 'done' || status === 'failed';
+      if (endedOnServer || !this.parts.stored.get(id)?.wentUnanswered) void this.forget(id);
     }
     for (const { id, status, title, createdAt } of synced.values()) {
       if (status !== 'pending' || this.actors.has(id)) continue;
@@ -97,7 +114,7 @@ export class Runs {
   }
 
   unsent(): Run[] {
-    return [...this.parts.stored.getState().values()].filter((run) => run.submission !== null);
+    return this.parts.stored.all().filter((run) => run.submission !== null);
   }
 
   stop(): void {
@@ -107,7 +124,7 @@ export class Runs {
 
   private drive(run: Run): void {
     const actions = {
-      onAccepted: () => void this.noteAccepted(run),
+      onAccepted: () => this.noteAccepted(run),
       onUnanswered: () => void this.noteUnanswered(run),
       onFailed: () => this.parts.report('run_failed'),
     };
@@ -131,34 +148,18 @@ export class Runs {
     return this.actors.get(id)?.getSnapshot().status === 'active';
   }
 
-  private storedRun(id: string): Run | undefined {
-    return this.parts.stored.getState().get(id);
-  }
-
   private tell(id: string, type: 'resume' | 'cancel'): void {
     if (this.isActive(id)) this.actors.get(id)?.send({ type });
   }
 
-  private async noteAccepted(run: Run): Promise<void> {
+  private noteAccepted(run: Run): void {
     this.parts.report('run_started');
     void this.parts.sync.now();
-    await this.parts.stored.change({ put: [{ ...run, submission: null }] });
-    await this.removePhotos(run);
+    void this.parts.stored.noteAccepted(run);
   }
 
   private async noteUnanswered(run: Run): Promise<void> {
-    await this.parts.stored.change({ put: [{ ...run, wentUnanswered: true }] });
+    await this.parts.stored.noteUnanswered(run);
     await this.parts.write({ kind: 'cancelRun', explanationId: run.id });
-  }
-
-  private async unstore(id: string): Promise<void> {
-    const run = this.storedRun(id);
-    if (!run) return;
-    await this.parts.stored.change({ remove: [id] });
-    await this.removePhotos(run);
-  }
-
-  private async removePhotos({ submission }: Run): Promise<void> {
-    await Promise.all((submission?.photoIds ?? []).map((id) => this.parts.device.photoFiles.remove(id)));
   }
 }

@@ -8,7 +8,8 @@ import type { Uploads } from './uploads';
 export type SubmitOutcome =
   | { type: 'accepted'; explanation: Explanation }
   | { type: 'held'; reason: ProblemKind }
-  | { type: 'unanswered' };
+  | { type: 'unanswered' }
+  | { type: 'deleted' };
 
 export interface SubmitParts {
   api: Api;
@@ -44,6 +45,8 @@ async function trySubmit(
     return { type: 'accepted', explanation: await api.startRun(request, signal) };
   } catch (error) {
     const reason = problemKindOf(error);
+    // An earlier submit of this capture arrived, and the learner has deleted it since.
+    if (reason === 'not_found' && 'captureId' in request) return { type: 'deleted' };
     // A phone that knows it is offline keeps the capture pending.
     const isUnanswered = reason === 'no_answer' && device.network.getState().isOnline;
     return isUnanswered ? { type: 'unanswered' } : { type: 'held', reason };

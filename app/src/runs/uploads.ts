@@ -7,12 +7,12 @@ interface SlotState {
   slot: PhotoSlot;
   /** The photo that the server has in the slot. */
   photoId: string | null;
-  lastCall: Promise<void>;
 }
 
 /** Remembers what was sent, so that Submit joins an upload that began when the crop was confirmed. */
 export class Uploads {
   private readonly slots = new Map<string, SlotState>();
+  private lastCall = Promise.resolve();
 
   constructor(
     private readonly api: Api,
@@ -49,13 +49,14 @@ export class Uploads {
     });
   }
 
-  // Calls on one slot go one after another, so that a slow upload cannot overwrite its replacement.
+  // Calls go one after another. Side by side they would share a slow connection and all time out,
+  // and a slow upload could overwrite its replacement.
   private inTurn(slot: PhotoSlot, call: (state: SlotState) => Promise<void>): Promise<void> {
     const key = `${slot.captureId}/${slot.index}`;
-    const state = this.slots.get(key) ?? { slot, photoId: null, lastCall: Promise.resolve() };
+    const state = this.slots.get(key) ?? { slot, photoId: null };
     this.slots.set(key, state);
-    const done = state.lastCall.then(() => call(state));
-    state.lastCall = done.catch(noop);
+    const done = this.lastCall.then(() => call(state));
+    this.lastCall = done.catch(noop);
     return done;
   }
 }

@@ -44,7 +44,10 @@ export function useStartRun(onStarted: (result: { explanationId: string }) => vo
     isBusy.current = true;
     setIsStarting(true);
     try {
-      if (await isOutOfRuns()) return navigation.navigate('Quota');
+      const isOut = await isOutOfRuns();
+      // On bad signal that takes a while, and the learner may have thrown the capture away meanwhile.
+      if (!navigation.isFocused()) return;
+      if (isOut) return navigation.navigate('Quota');
       const id = newId();
       await runs.start({ ...request, id, language }, title, photos);
       onStarted({ explanationId: id });

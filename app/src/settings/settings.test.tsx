@@ -124,5 +124,14 @@ test('Delete my records empties the server and the phone', async () => {
   await tap('Delete');
   await find('Email me a code');
   expect(await server.photoCountOf(learner.userId)).toBe(0);
+  expect(phone.files.size).toBe(0);
+  await waitFor(async () => expect(await phone.storage.getAllKeys()).toEqual([]));
+});
+
+test('Delete my records empties the phone even when the reply is lost', async () => {
+  const phone = await openAppAs(await aLearner(), { loses: { replies: /^DELETE \/me$/ } });
+  await tap('Settings');
+  await tap('Delete my records');
+  await tap('Delete');
   await waitFor(async () => expect(await phone.storage.getAllKeys()).toEqual([]));
 });
