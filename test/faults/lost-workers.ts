@@ -1,5 +1,5 @@
 import { range, uniq } from 'es-toolkit';
-import { describe, expect, onTestFinished, test, vi } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { eventually } from '../support/server-for-file';
 import { statesSent, submitScripted } from './support/scripted-runs';
 import { aLearner, onApi, replaceWorker, untilJobsEnd, workerThatMade } from './support/servers';
@@ -15,25 +15,25 @@ const lessonOf = (telling) =>
   `METHOD:\n${methodOf(telling)}\nTITLE: Steps\nSUBJECT: Algebra\nANSWER: $x = 4$`;
 const tellingsIn = ({ bodyMarkdown }) => uniq(bodyMarkdown.match(/first|second/g) ?? []).join(' and ');
 
-/** Sends a signal to the worker that is in the middle of a run, and waits until the other has taken over. */
-async function runWhoseWorkerGets(signal) {
+/** A run that a phone follows, and whose first telling has begun. */
+async function aRunInProgress() {
   const learner = await aLearner();
-  const tellings = ['first', 'second'];
-  const run = await submitScripted(learner, () => {
-    const telling = tellings.shift();
-    return { text: lessonOf(telling), wordMs: telling === 'first' ? 100 : 15 };
-  });
-  const states = statesSent(onApi(1, learner), run.id);
-  const untilPhoneHas = (telling) =>
-    eventually(async () => expect(tellingsIn(await learner.get(`/explanations/${run.id}`))).toBe(telling));
+  const replies = [
+    { text: lessonOf('first'), wordMs: 100 },
+    { text: lessonOf('second'), wordMs: 15 },
+  ];
+  const { id, modelCalls } = await submitScripted(learner, () => replies.shift());
+  const states = statesSent(onApi(1, learner), id);
+  const untilShown = (telling) =>
+    eventually(async () => expect(tellingsIn(await learner.get(`/explanations/${id}`))).toBe(telling));
 
-  await untilPhoneHas('first');
-  const worker = workerThatMade(run.modelCalls()[0]);
-  void worker.kill(signal);
-  onTestFinished(() => (signal === 'SIGKILL' ? replaceWorker(worker) : void worker.kill('SIGCONT')));
-  await vi.waitFor(() => expect(run.modelCalls()).toHaveLength(2), PICKED_UP_WITHIN_MS);
-  await untilPhoneHas('second');
-  return { learner, worker, states };
+  async function untilTakenOver() {
+    await vi.waitFor(() => expect(modelCalls()).toHaveLength(2), PICKED_UP_WITHIN_MS);
+    await untilShown('second');
+  }
+
+  await untilShown('first');
+  return { learner, states, worker: workerThatMade(modelCalls()[0]), untilTakenOver };
 }
 
 async function expectSecondTellingAlone(learner, states) {
@@ -49,13 +49,16 @@ async function expectSecondTellingAlone(learner, states) {
 
 describe('a run is picked up within 30 seconds and settles once, with no mixed text,', () => {
   test('when its worker is killed', async () => {
-    const { learner, states } = await runWhoseWorkerGets('SIGKILL');
+    const { learner, states, worker, untilTakenOver } = await aRunInProgress();
+    await worker.kill('SIGKILL');
+    await Promise.all([untilTakenOver(), replaceWorker(worker)]);
     await expectSecondTellingAlone(learner, await states);
   });
 
-  test('when its worker stalls, and wakes with a whole reply while the other is writing', async () => {
-    const { learner, worker, states } = await runWhoseWorkerGets('SIGSTOP');
-    void worker.kill('SIGCONT');
+  test('when its worker stalls, and wakes with more text while the other is writing', async () => {
+    const { learner, states, worker, untilTakenOver } = await aRunInProgress();
+    void worker.kill('SIGSTOP');
+    await untilTakenOver().finally(() => void worker.kill('SIGCONT'));
     await expectSecondTellingAlone(learner, await states);
   });
 });
