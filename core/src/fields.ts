@@ -8,7 +8,7 @@ export const IdParams = z.object({ id: Id });
 const inOurEra = (isoText: string): boolean => isoText >= '1970' && isoText < '3000';
 const ERA_MESSAGE = 'The year must be from 1970 to 2999';
 
-export const Instant = z.iso.datetime({ offset: true }).refine(inOurEra, ERA_MESSAGE);
+export const Instant = z.iso.datetime({ offset: true }).max(40).refine(inOurEra, ERA_MESSAGE);
 
 /** A day on the learner's own calendar, as `YYYY-MM-DD`. Such dates sort as text. */
 export const LocalDate = z.iso.date().refine(inOurEra, ERA_MESSAGE);

@@ -4,6 +4,7 @@ import { z } from 'zod';
 export const RefusalCode = z.enum([
   'invalid_request',
   'unauthorized',
+  'account_deleted',
   'not_found',
   'rate_limited',
   'busy',

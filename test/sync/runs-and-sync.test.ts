@@ -5,7 +5,7 @@ import { retryRun } from '../../app/src/runs/retry-run';
 import { trustingAdVerifier } from '../../dev/server/ad-verifier';
 import { Refusal } from '../../server/src/refusal';
 import { spendRuns } from '../screens/given';
-import { failNextCall, startHeldRun } from '../support/held-model-calls';
+import { failNextCall, holdNextCall, startHeldRun } from '../support/held-model-calls';
 import { pagePhoto } from '../support/page-images';
 import { eventually, serverForFile } from '../support/server-for-file';
 import { launchAccount } from '../support/test-account';
@@ -167,4 +167,18 @@ test('photos go up one at a time, so that each has the whole of a slow connectio
     .filter((call) => /upload-url|photos/.test(call))
     .map((call) => call.split(' ')[0]);
   expect(methods).toEqual(['POST', 'PUT', 'POST', 'PUT']);
+});
+
+test('a Retry whose replies were lost can be retried', async () => {
+  const learner = await signIn(server);
+  failNextCall(server.model, 'explain');
+  const failed = await learner.explain();
+  const phone = await aPhoneOf(learner);
+  void holdNextCall(server.model, 'explain');
+  phone.handset.loses = { replies: /explain$/ };
+  const id = await phone.retry(failed.id);
+  await phone.until(id, { stage: 'failed' });
+
+  phone.handset.loses = {};
+  await phone.untilSynced(await phone.retry(id), 'done');
 });

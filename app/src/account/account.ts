@@ -4,7 +4,7 @@ import { noop } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { Api } from '../api/api';
 import type { ProblemKind } from '../api/api-problem';
-import { createSend } from '../api/http';
+import { createSend, type SessionEnd } from '../api/http';
 import type { Change } from '../api/writes';
 import type { Device } from '../device/device';
 import { AccountStorage } from '../offline/account-storage';
@@ -41,7 +41,7 @@ export interface Account {
 }
 
 interface AccountListeners {
-  onSessionExpired(): void;
+  onSessionExpired(reason: SessionEnd): void;
   onWriteRefused(reason: ProblemKind): void;
   onStorageFailed(): void;
 }
@@ -54,7 +54,7 @@ export async function openAccount(
   { userId, token }: Session,
   listeners: AccountListeners,
 ): Promise<Account> {
-  const api = new Api(createSend(device.server, { token, onExpired: listeners.onSessionExpired }));
+  const api = new Api(createSend(device.server, { token, onEnded: listeners.onSessionExpired }));
   const storage = new AccountStorage(device.storage, userId);
   const queries = await openQueries(storage);
   const details = new Details(storage, queries);

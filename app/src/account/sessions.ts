@@ -1,6 +1,7 @@
 import { Session } from '@homework/core';
 import { t } from 'i18next';
 import { createStore } from 'zustand/vanilla';
+import type { SessionEnd } from '../api/http';
 import type { Device } from '../device/device';
 import { openAccount, type Account } from './account';
 
@@ -48,18 +49,19 @@ export class Sessions {
   private async open(session: Session): Promise<void> {
     const { dialogs } = this.device;
     const account = await openAccount(this.device, session, {
-      onSessionExpired: () => this.expire(account),
+      onSessionExpired: (reason) => void this.end(account, reason),
       onWriteRefused: (reason) => dialogs.tell({ title: t('sync.undone'), message: t(`problems.${reason}`) }),
       onStorageFailed: () => dialogs.tell({ title: t('sync.notStored'), message: t('sync.freeSpace') }),
     });
     this.become({ status: 'signedIn', account });
   }
 
-  /** Keeps the account's copy and outbox for when the learner signs in again. */
-  private expire(account: Account): void {
+  private async end(account: Account, reason: SessionEnd): Promise<void> {
     if (this.account() !== account) return;
+    if (reason === 'account_deleted') return this.signOut(account);
+    // The copy and the outbox are kept for when the learner signs in again.
     this.become({ status: 'signedOut', hasExpired: true });
-    void this.device.sessionStore.clear();
+    await this.device.sessionStore.clear();
   }
 
   private become(next: SessionState): void {

@@ -20,9 +20,16 @@ export function problemKindOf(error: unknown): ProblemKind {
   return RefusalBody.safeParse(error.response.data).data?.code ?? 'unexpected';
 }
 
-const PASSING: ProblemKind[] = ['no_answer', 'unexpected', 'unauthorized', 'rate_limited', 'busy'];
+const PASSING: ProblemKind[] = [
+  'no_answer',
+  'unexpected',
+  'unauthorized',
+  'account_deleted',
+  'rate_limited',
+  'busy',
+];
 
-/** Whether the same request may succeed later, with nothing done by the learner but signing in. */
+/** Whether the trouble lies with the connection, the server or the session, and not with the request. */
 export function isPassing(kind: ProblemKind): boolean {
   return PASSING.includes(kind);
 }

@@ -19,7 +19,6 @@ import {
   type ReadingRequest,
   type RunRequest,
 } from '@homework/core';
-import { problemKindOf } from './api-problem';
 import type { Send } from './http';
 import { sendWrite, type Write } from './writes';
 
@@ -32,13 +31,7 @@ export class Api {
   }
 
   async deleteMe(): Promise<void> {
-    // If the reply is lost, the retry finds its token gone. That means success only if the token worked just before.
-    await this.getMe();
-    try {
-      await this.send('DELETE', '/me');
-    } catch (error) {
-      if (problemKindOf(error) !== 'unauthorized') throw error;
-    }
+    await this.send('DELETE', '/me');
   }
 
   async endSession(): Promise<void> {

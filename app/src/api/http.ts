@@ -5,9 +5,11 @@ import { ApiProblem, problemKindOf } from './api-problem';
 const TIMEOUT_MS = 15_000;
 const RETRIES = 2;
 
+export type SessionEnd = 'unauthorized' | 'account_deleted';
+
 interface Credentials {
   token: string;
-  onExpired(): void;
+  onEnded(reason: SessionEnd): void;
 }
 
 /** Sends one call, and resolves with the reply's body or rejects with an `ApiProblem`. */
@@ -31,7 +33,7 @@ export function createSend(server: CreateAxiosDefaults, credentials?: Credential
       return reply.data;
     } catch (cause) {
       const kind = problemKindOf(cause);
-      if (kind === 'unauthorized') credentials?.onExpired();
+      if (kind === 'unauthorized' || kind === 'account_deleted') credentials?.onEnded(kind);
       throw new ApiProblem(kind, { cause });
     }
   };

@@ -21,9 +21,10 @@ import { usePhotos } from './use-photos';
 export function CaptureScreen({ route, navigation }: ScreenProps<'Capture'>): ReactElement {
   const { t } = useTranslation();
   const limits = useLimits();
-  const [mode, setMode] = useState<Mode>('explain');
-  const [level, setLevel] = useState(useSettings().defaultLevel);
-  const [wantsHighPrecision, setWantsHighPrecision] = useState(false);
+  const { defaultLevel } = useSettings();
+  const [mode, setMode] = useState(route.params?.mode ?? 'explain');
+  const [level, setLevel] = useState(route.params?.level ?? defaultLevel);
+  const [wantsHighPrecision, setWantsHighPrecision] = useState(route.params?.highPrecision ?? false);
   const [note, setNote] = useState(route.params?.note ?? '');
   const highPrecision = wantsHighPrecision && limits.highPrecision;
   const typedText = clipToCharacters(note, limits.typedCharacters).trim();

@@ -203,3 +203,13 @@ test('a capture that is discarded while Submit checks the quota is not sent', as
   await openTab('History');
   expect(query('Tides')).not.toBeOnTheScreen();
 });
+
+test('a retake keeps the kind of help that was asked for', async () => {
+  const { phone } = await openCapture();
+  await tap('Check my work', 'radio');
+  await photograph(phone, '');
+  await tap('Submit');
+  await screen.findByText('No run was charged.');
+  await tap('Retake');
+  expect(await find('Check my work', 'radio')).toBeChecked();
+});

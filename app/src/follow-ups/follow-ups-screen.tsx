@@ -38,6 +38,10 @@ export function FollowUpsScreen({ route, navigation }: ScreenProps<'FollowUps'>)
   const isFull = followUps.length >= limit;
   useDiscardQuestion(question !== '' && !isFull);
 
+  function showEnd(): void {
+    if (followUps.length > 0 && followsEnd.current) scroller.current?.scrollToEnd();
+  }
+
   function send(): void {
     followsEnd.current = true;
     if (isFull && !isPremium) navigation.navigate('Upgrade', { reason: 'followUps' });
@@ -58,9 +62,9 @@ export function FollowUpsScreen({ route, navigation }: ScreenProps<'FollowUps'>)
         ref={scroller}
         keyboardShouldPersistTaps="handled"
         onScrollBeginDrag={() => (followsEnd.current = false)}
-        onContentSizeChange={() =>
-          followUps.length > 0 && followsEnd.current && scroller.current?.scrollToEnd()
-        }
+        onContentSizeChange={showEnd}
+        // The keyboard makes the thread's window smaller.
+        onLayout={showEnd}
         contentContainerStyle={{ padding: space.lg, gap: space.xl }}
       >
         {followUps.length === 0 && (

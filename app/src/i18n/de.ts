@@ -379,6 +379,7 @@ export const de: Translation = {
     unexpected: 'Etwas ist schiefgelaufen. Versuch es gleich noch einmal.',
     invalid_request: 'Der Server konnte das nicht annehmen. Prüfe deine Eingabe und versuch es noch einmal.',
     unauthorized: 'Bitte melde dich neu an.',
+    account_deleted: 'Dieses Konto wurde gelöscht.',
     not_found: 'Das wurde gelöscht, vielleicht auf einem anderen Gerät.',
     rate_limited: 'Das waren zu viele Versuche. Probier es in ein paar Minuten wieder.',
     busy: 'Gerade ist viel los, versuch es gleich noch einmal',

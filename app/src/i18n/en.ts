@@ -365,6 +365,7 @@ export const en = {
     unexpected: 'Something went wrong. Try again shortly.',
     invalid_request: "The server couldn't accept this. Check what you entered and try again.",
     unauthorized: 'Please sign in again.',
+    account_deleted: 'This account was deleted.',
     not_found: 'This was deleted, perhaps on another device.',
     rate_limited: 'That was too many tries. Wait a few minutes, then try again.',
     busy: 'Busy, try again shortly',

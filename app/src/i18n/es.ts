@@ -373,6 +373,7 @@ export const es: Translation = {
     unexpected: 'Algo salió mal. Inténtalo en un momento.',
     invalid_request: 'El servidor no pudo aceptarlo. Revisa lo que escribiste e inténtalo de nuevo.',
     unauthorized: 'Vuelve a iniciar sesión.',
+    account_deleted: 'Esta cuenta se eliminó.',
     not_found: 'Se eliminó, quizá en otro dispositivo.',
     rate_limited: 'Demasiados intentos. Espera unos minutos y vuelve a probar.',
     busy: 'Hay mucha demanda, inténtalo en un momento',

@@ -377,6 +377,7 @@ export const fr: Translation = {
     unexpected: 'Un problème est survenu. Réessaie dans un instant.',
     invalid_request: 'Le serveur n’a pas accepté la demande. Vérifie ta saisie et réessaie.',
     unauthorized: 'Reconnecte-toi.',
+    account_deleted: 'Ce compte a été supprimé.',
     not_found: 'Cet élément a été supprimé, peut-être sur un autre appareil.',
     rate_limited: 'Trop d’essais. Attends quelques minutes, puis réessaie.',
     busy: 'Service occupé, réessaie dans un instant',

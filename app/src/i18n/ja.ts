@@ -363,6 +363,7 @@ export const ja: OneFormTranslation = {
     unexpected: '問題が起きました。少し待ってからお試しください。',
     invalid_request: '受け付けられませんでした。入力内容を確認して、もう一度お試しください。',
     unauthorized: 'もう一度ログインしてください。',
+    account_deleted: 'このアカウントは削除されました。',
     not_found: '削除されています。別の端末で削除したのかもしれません。',
     rate_limited: '試した回数が多すぎます。数分待ってからお試しください。',
     busy: '混み合っています。少し待ってからお試しください',

@@ -363,6 +363,7 @@ export const ko: OneFormTranslation = {
     unexpected: '문제가 생겼어요. 잠시 후 다시 시도해 주세요.',
     invalid_request: '요청을 처리하지 못했어요. 입력한 내용을 확인하고 다시 시도해 주세요.',
     unauthorized: '다시 로그인해 주세요.',
+    account_deleted: '삭제된 계정이에요.',
     not_found: '삭제된 항목이에요. 다른 기기에서 지웠을 수 있어요.',
     rate_limited: '너무 많이 시도했어요. 몇 분 뒤에 다시 해 주세요.',
     busy: '지금은 붐벼요. 잠시 후 다시 시도해 주세요',

@@ -370,6 +370,7 @@ export const ptBR: Translation = {
     unexpected: 'Algo deu errado. Tente de novo daqui a pouco.',
     invalid_request: 'O servidor não aceitou o envio. Confira o que você digitou e tente de novo.',
     unauthorized: 'Entre de novo.',
+    account_deleted: 'Esta conta foi excluída.',
     not_found: 'Isto foi excluído, talvez em outro aparelho.',
     rate_limited: 'Foram muitas tentativas. Espere alguns minutos e tente de novo.',
     busy: 'Serviço ocupado, tente daqui a pouco',

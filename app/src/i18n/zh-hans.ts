@@ -363,6 +363,7 @@ export const zhHans: OneFormTranslation = {
     unexpected: '出了点问题，请稍后重试。',
     invalid_request: '服务器无法接受此请求。请检查输入的内容后重试。',
     unauthorized: '请重新登录。',
+    account_deleted: '此账号已删除。',
     not_found: '此内容已被删除，可能是在其他设备上删除的。',
     rate_limited: '尝试太频繁了，请过几分钟再试。',
     busy: '服务繁忙，请稍后重试',

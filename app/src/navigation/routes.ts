@@ -1,3 +1,4 @@
+import type { Level, Mode } from '@homework/core';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
@@ -13,9 +14,9 @@ export type TabRoutes = {
 
 export type Routes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  Capture: { note: string } | undefined;
+  Capture: { note: string; mode?: Mode; level?: Level; highPrecision?: boolean } | undefined;
   Result: { explanationId: string };
-  EditText: { explanationId: string; text: string };
+  EditText: { explanationId: string; text: string; isRecognized: boolean };
   FollowUps: { explanationId: string };
   Quiz: { explanationId: string };
   SaveToBook: { explanationId: string };

@@ -1,6 +1,7 @@
 import { clipToCharacters, TEXT_LIMITS } from '@homework/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useLimits } from '../account/use-me';
 import type { ScreenProps } from '../navigation/routes';
 import { useDiscardQuestion } from '../navigation/use-discard-question';
 import { useStartRun } from '../runs/use-start-run';
@@ -12,7 +13,9 @@ import { Text } from '../ui/text';
 export function EditTextScreen({ route, navigation }: ScreenProps<'EditText'>): ReactElement {
   const { t } = useTranslation();
   const [typed, setTyped] = useState(route.params.text);
-  const editedText = clipToCharacters(typed, TEXT_LIMITS.editedText).trim();
+  const { typedCharacters } = useLimits();
+  const limit = route.params.isRecognized ? TEXT_LIMITS.editedText : typedCharacters;
+  const editedText = clipToCharacters(typed, limit).trim();
   const { start, isStarting } = useStartRun((result) => navigation.replace('Result', result));
   useDiscardQuestion(typed !== route.params.text);
 
@@ -33,7 +36,7 @@ export function EditTextScreen({ route, navigation }: ScreenProps<'EditText'>): 
       <LimitedField
         multiline
         label={t('editText.field')}
-        limit={TEXT_LIMITS.editedText}
+        limit={limit}
         value={typed}
         onChangeText={setTyped}
         autoCorrect={false}

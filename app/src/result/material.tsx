@@ -48,7 +48,9 @@ export function Material({ explanation }: { explanation: Explanation }): ReactEl
               kind="secondary"
               icon="pencil-outline"
               label={t('result.editAndRerun')}
-              onPress={() => navigation.push('EditText', { explanationId: id, text })}
+              onPress={() =>
+                navigation.push('EditText', { explanationId: id, text, isRecognized: ocrText !== '' })
+              }
             />
           )}
         </Column>

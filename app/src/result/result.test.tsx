@@ -73,3 +73,10 @@ test('High-Precision shows both answers when its two solutions differ', async ()
   expect(await find('x = 5', 'img')).toBeOnTheScreen();
   expect(query('x = 8', 'img')).toBeOnTheScreen();
 });
+
+test("an edited question that was typed keeps to the plan's length", async () => {
+  await openResultAs(await aLearner(), { typedText: 'Tides' });
+  await tap('Your question');
+  await tap('Edit and re-run');
+  expect(await screen.findByText('5/300')).toBeOnTheScreen();
+});

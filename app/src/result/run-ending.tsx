@@ -39,7 +39,7 @@ export function RunEnding({ runId, stage, explanation }: RunEndingProps): ReactE
 }
 
 function Unreadable({ explanation }: { explanation: Explanation }): ReactElement {
-  const { id, ocrText, typedText } = explanation;
+  const { id, ocrText, typedText, mode, level, highPrecision } = explanation;
   const { t } = useTranslation();
   const navigation = useStack();
   return (
@@ -50,7 +50,7 @@ function Unreadable({ explanation }: { explanation: Explanation }): ReactElement
       <Button
         icon="camera-outline"
         label={t('run.retake')}
-        onPress={() => navigation.replace('Capture', { note: typedText })}
+        onPress={() => navigation.replace('Capture', { note: typedText, mode, level, highPrecision })}
       />
       {ocrText !== '' && (
         <Card>
@@ -58,7 +58,9 @@ function Unreadable({ explanation }: { explanation: Explanation }): ReactElement
           <Button
             kind="secondary"
             label={t('run.editInstead')}
-            onPress={() => navigation.replace('EditText', { explanationId: id, text: ocrText })}
+            onPress={() =>
+              navigation.replace('EditText', { explanationId: id, text: ocrText, isRecognized: true })
+            }
           />
         </Card>
       )}

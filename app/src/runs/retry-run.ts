@@ -22,8 +22,11 @@ export async function retryRun(
 
   const id = newId();
   const unanswered = findUnanswered();
-  if (!unanswered?.submission) {
+  // A retry that arrived has replaced the run that it names, so it cannot be sent again.
+  const retriedId = unanswered && retriedIdOf(unanswered);
+  if (!unanswered?.submission || (retriedId && !records.getState().explanations.has(retriedId))) {
     await runs.start({ id, failedExplanationId: failedId }, synced?.title ?? '');
+    await runs.forget(failedId);
     return id;
   }
 

@@ -135,3 +135,12 @@ test('Delete my records empties the phone even when the reply is lost', async ()
   await tap('Delete');
   await waitFor(async () => expect(await phone.storage.getAllKeys()).toEqual([]));
 });
+
+test('a phone wipes its copy when the account was deleted on another', async () => {
+  const learner = await aLearner();
+  const { phone } = await openResultAs(learner);
+  await learner.delete('/me');
+  await phone.restartApp();
+  await find('Email me a code');
+  expect(await phone.storage.getAllKeys()).toEqual([]);
+});

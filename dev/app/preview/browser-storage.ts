@@ -20,13 +20,19 @@ export const browserSessionStore: SessionStore = {
   clear: () => del('session'),
 };
 
-const keptUri = (id: string): string => `kept:${id}`;
+const keyOf = (id: string): string => `kept:${id}`;
 const read = async (uri: string): Promise<ArrayBuffer> =>
   (await get<ArrayBuffer>(uri)) ?? (await fetch(uri)).arrayBuffer();
 
+// A browser cannot draw from IndexedDB, so a waiting photo is shown from the chosen file until a reload.
+const chosenUris = new Map<string, string>();
+
 export const browserPhotoFiles: PhotoFiles = {
-  keep: async ({ id, uri }) => set(keptUri(id), await read(uri)),
-  keptUri,
-  remove: (id) => del(keptUri(id)),
+  async keep({ id, uri }) {
+    await set(keyOf(id), await read(uri));
+    chosenUris.set(id, uri);
+  },
+  keptUri: (id) => chosenUris.get(id) ?? keyOf(id),
+  remove: (id) => del(keyOf(id)),
   read,
 };

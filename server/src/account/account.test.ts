@@ -62,7 +62,7 @@ test('"Delete my records" ends the tokens of every device', async () => {
   const phone = await signIn(server);
   const tablet = await signIn(server, { email: phone.email });
   await phone.delete('/me');
-  expect(await outcomeOf(tablet.createBook())).toBe('unauthorized');
+  expect(await outcomeOf(tablet.createBook())).toBe('account_deleted');
 });
 
 test('"Delete my records" leaves other learners alone', async () => {
@@ -71,4 +71,10 @@ test('"Delete my records" leaves other learners alone', async () => {
   await (await learnerWithEveryKindOfRecord()).delete('/me');
   expect(await other.get('/sync')).toEqual(before);
   expect(await filesOf(server.config.mediaDir, other.userId)).toHaveLength(2);
+});
+
+test("no cache may keep a learner's records", async () => {
+  const { token } = await signIn(server);
+  const reply = await fetch(`${server.url}/sync`, { headers: { authorization: `Bearer ${token}` } });
+  expect(reply.headers.get('cache-control')).toBe('no-store');
 });

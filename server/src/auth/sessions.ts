@@ -54,10 +54,15 @@ async function claimsOf({ config, clock }: Context, token: string): Promise<z.in
 
 export async function findSession(context: Context, token: string): Promise<Row<'sessions'>> {
   const { sub, jti } = await claimsOf(context, token);
-  return context.db
+  const session = await context.db
     .selectFrom('sessions')
     .selectAll()
     .where('id', '=', jti)
     .where('userId', '=', sub)
-    .executeTakeFirstOrThrow(unauthorized);
+    .executeTakeFirst();
+  if (session) return session;
+
+  // A phone keeps its unsent work when a session ends, but must wipe its copy when the account is gone.
+  const account = await context.db.selectFrom('users').select('id').where('id', '=', sub).executeTakeFirst();
+  throw account ? unauthorized() : new Refusal('account_deleted', 'This account was deleted.');
 }

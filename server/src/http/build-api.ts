@@ -52,8 +52,10 @@ export async function buildApi(context: Context): Promise<Api> {
   api.setNotFoundHandler(() => {
     throw new Refusal('not_found', 'There is no such call.');
   });
-  // A connection that was busy when the server began to stop would otherwise keep it waiting.
   api.addHook('onSend', async (_request, reply) => {
+    // A phone's HTTP cache would otherwise keep a learner's records after sign-out.
+    reply.header('cache-control', 'no-store');
+    // A connection that was busy when the server began to stop would otherwise keep it waiting.
     if (context.notices.isClosed()) reply.header('connection', 'close');
   });
   acceptEmptyBodies(api);

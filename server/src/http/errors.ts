@@ -9,6 +9,7 @@ const STATUS: Record<RefusalCode, number> = {
   expired_code: 400,
   ad_not_completed: 400,
   unauthorized: 401,
+  account_deleted: 401,
   too_many_tries: 403,
   no_runs_left: 403,
   fair_use_reached: 403,

@@ -1,6 +1,6 @@
-import { clipToCharacters, TEXT_LIMITS } from '@homework/core';
 import type { ExplanationRow } from '../explanations/find-explanation';
 import { chosenProblem } from '../explanations/taught-lesson';
+import { titleFromMaterial } from '../model/replies/title';
 import { chooseProblemIndex, splitProblems } from '../teaching/problems';
 
 /** The text of the page, and the problem on it that a run is about. */
@@ -17,7 +17,5 @@ export function materialFrom(
 
 /** What lists call a run until the model names it. It is empty while nothing was typed or read. */
 export function provisionalTitle(run: Material & { typedText: string }): string {
-  const pageText = (chosenProblem(run)?.text ?? run.ocrText).replace(/^[#>]+ /gm, '');
-  const oneLine = (pageText || run.typedText).replace(/\s+/g, ' ').trim();
-  return clipToCharacters(oneLine, TEXT_LIMITS.explanationTitle);
+  return titleFromMaterial({ problem: chosenProblem(run), pageText: run.ocrText, note: run.typedText });
 }

@@ -42,7 +42,7 @@ test('three photos are explained together, in their order', async () => {
     await photosReadAs({ text: 'Page one' }, { text: 'Page two' }, { text: 'Page three' }),
   );
   expect(explain).toHaveBeenCalledOnce();
-  expect(lastRequest().pageText).toBe('Page one\n\nPage two\n\nPage three');
+  expect(lastRequest().pageText).toBe('Page one\n\n---\n\nPage two\n\n---\n\nPage three');
 });
 
 test('three photos are read side by side', async () => {

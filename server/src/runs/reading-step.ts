@@ -21,7 +21,7 @@ async function advanceRun(tx: LearnerTransaction, run: ExplanationRow, pages: Pa
   if (progress === 'failed') return abandonRun(tx, run.id, 'busy');
 
   // Even too little text is kept, as the learner may edit it and run that.
-  const material = materialFrom(textsOf(pages).join('\n\n'), run);
+  const material = materialFrom(textsOf(pages).join('\n\n---\n\n'), run);
   await tx.db
     .updateTable('explanations')
     .set({

@@ -72,7 +72,9 @@ async function ofOtherProblem(scope: Scope, request: OtherProblemRun): Promise<R
 
 async function ofRetry(scope: Scope, failedExplanationId: string): Promise<RunInputs> {
   const failed = await findExplanation(scope, failedExplanationId);
-  if (failed.status !== 'failed')
+  // The phone cancels a run whose submit went unanswered, and shows it as failed.
+  const wasCancelled = failed.status === 'cancelled' && failed.captureId !== null;
+  if (failed.status !== 'failed' && !wasCancelled)
     throw new Refusal('invalid_request', 'failedExplanationId: This run has not failed');
   return failed;
 }

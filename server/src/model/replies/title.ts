@@ -34,7 +34,11 @@ export function asTitle(markdown: string): string {
 }
 
 /** The title of a lesson until the model gives one. */
-export function titleFromMaterial({ problem, pageText, note }: LessonRequest): string {
+export function titleFromMaterial({
+  problem,
+  pageText,
+  note,
+}: Pick<LessonRequest, 'problem' | 'pageText' | 'note'>): string {
   const candidates = [problem?.text ?? '', ...pageText.split('\n'), note];
   return asTitle(candidates.find((text) => /[\p{L}\p{N}]/u.test(text)) ?? pageText + note);
 }
