@@ -22,7 +22,8 @@ import { ResultScreen } from '../result/result-screen';
 import { SittingScreen } from '../review/sitting-screen';
 import { LanguageScreen } from '../settings/language-screen';
 import { SettingsScreen } from '../settings/settings-screen';
-import { radius, textStyles, TITLE_FONT, useColors } from '../ui/theme';
+import { radius, useColors } from '../ui/theme';
+import { useTextStyle } from '../ui/use-text-style';
 import type { Routes } from './routes';
 import { Tabs } from './tabs';
 
@@ -31,7 +32,6 @@ const Stack = createNativeStackNavigator<Routes>();
 const PAGE: NativeStackNavigationOptions = {
   headerShadowVisible: false,
   headerBackButtonDisplayMode: 'minimal',
-  headerTitleStyle: { fontFamily: TITLE_FONT, fontSize: textStyles.heading.fontSize, fontWeight: 'normal' },
 };
 
 const SHEET: NativeStackNavigationOptions = {
@@ -44,9 +44,10 @@ const SHEET: NativeStackNavigationOptions = {
 
 export function Navigator(): ReactElement {
   const { t } = useTranslation();
+  const { fontFamily, fontSize, fontWeight = 'normal' } = useTextStyle('heading');
   return (
     <NavigationContainer theme={useNavigationTheme()}>
-      <Stack.Navigator screenOptions={PAGE}>
+      <Stack.Navigator screenOptions={{ ...PAGE, headerTitleStyle: { fontFamily, fontSize, fontWeight } }}>
         <Stack.Screen name="Tabs" component={Tabs} options={{ headerShown: false, title: t('home.title') }} />
         <Stack.Screen name="Capture" component={CaptureScreen} options={{ title: t('capture.title') }} />
         <Stack.Screen name="Result" component={ResultScreen} options={{ title: t('result.title') }} />

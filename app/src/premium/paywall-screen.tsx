@@ -4,7 +4,6 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../account/use-account';
 import { useIsPremium, useMe } from '../account/use-me';
-import { useFormat } from '../i18n/use-format';
 import type { ScreenProps } from '../navigation/routes';
 import { Button } from '../ui/button';
 import { Loading } from '../ui/loading';
@@ -22,7 +21,6 @@ import { useRestore } from './use-restore';
 export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactElement {
   const { t } = useTranslation();
   const { api, sync, report } = useAccount();
-  const format = useFormat();
   const offers = useOffers();
   const restore = useRestore();
   const status = usePlanStatus();
@@ -30,16 +28,13 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactElem
   const currentPlan = useIsPremium() ? me?.premiumPlan : null;
   const [plan, setPlan] = useState<Plan>(currentPlan ?? 'annual');
   const purchase = useMutation({ mutationFn: () => api.purchase(plan), onSuccess: () => sync.now() });
-  const offer = offers.data?.find((candidate) => candidate.plan === plan);
+  const isOnSale = offers.data?.some((offer) => offer.plan === plan);
 
   useEffect(() => report('paywall_shown'), [report]);
 
-  const footer = offer && (
+  const footer = isOnSale && (
     <>
       <ProblemNotice error={purchase.error} />
-      <Text variant="small" color="inkSoft" centered>
-        {t(`premium.prices.${plan}`, { price: format.money(offer.price, offer.currency) })}
-      </Text>
       {plan === currentPlan ? (
         <Button label={t('common.done')} onPress={navigation.goBack} />
       ) : (
@@ -60,7 +55,6 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactElem
           {t('premium.headline')}
         </Text>
       )}
-      <Benefits />
       {offers.isPending && <Loading label={t('common.loading')} />}
       {offers.isLoadingError && (
         <Notice tone="wrong" message={t('problems.no_answer')}>
@@ -69,6 +63,7 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactElem
       )}
       {offers.data?.length === 0 && <Notice message={t('problems.purchases_unavailable')} />}
       {offers.data && <PlanChoice offers={offers.data} chosen={plan} onChoose={setPlan} />}
+      <Benefits />
     </Screen>
   );
 }

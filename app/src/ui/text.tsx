@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { MAX_TEXT_SCALE, textStyles, useColors, type ColorName, type TextVariant } from './theme';
+import { MAX_TEXT_SCALE, useColors, type ColorName, type TextVariant } from './theme';
+import { useTextStyle } from './use-text-style';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -13,7 +14,7 @@ export function Text({ variant = 'body', color = 'ink', centered, style, ...rest
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_TEXT_SCALE}
-      style={[textStyles[variant], { color: colors[color] }, centered && { textAlign: 'center' }, style]}
+      style={[useTextStyle(variant), { color: colors[color] }, centered && { textAlign: 'center' }, style]}
       {...rest}
     />
   );
