@@ -53,9 +53,13 @@ const device: Device = {
 
 const PHONE_WIDTH = { flex: 1, width: '100%', maxWidth: 440, marginHorizontal: 'auto' } as const;
 
+// On a phone a covered screen keeps its layout. Without one, a list takes its rows for flat and draws them all.
+const KEEP_LAYOUT = '[aria-hidden][style*="display: none"] { display: flex !important; visibility: hidden }';
+
 export default function PreviewApp(): ReactElement {
   return (
     <View style={PHONE_WIDTH}>
+      <style>{KEEP_LAYOUT}</style>
       <App device={device} />
       <DialogHost />
     </View>
