@@ -24,9 +24,9 @@ export const runMachine = setup({
       if (run.submission) void submitRun(parts, run.submission, controller.signal).then(sendBack);
       return () => controller.abort();
     }),
-    follow: fromCallback<RunEvent, RunInput>(({ input: { run, parts }, sendBack }) => {
+    follow: fromCallback<RunEvent, RunContext & RunInput>(({ input, sendBack }) => {
       const controller = new AbortController();
-      void followRun(parts.api, run.id, sendBack, controller.signal);
+      void followRun(input.parts.api, input, sendBack, controller.signal);
       return () => controller.abort();
     }),
   },
