@@ -85,3 +85,11 @@ test('the longest page with many earlier angles fits the smallest context', asyn
   const { prompt, body } = await sentFor(changes, { MODEL_CONTEXT_TOKENS: 8192 });
   expect(estimateTokens(prompt) + body.max_tokens).toBeLessThan(8192);
 });
+
+test('a reply that only hands the page back is no lesson', async () => {
+  const { model, server } = await hostedModelOnMock();
+  const pageText =
+    'A train leaves at noon and covers 240 km in three hours.\nAnother leaves an hour later. When do the two meet?';
+  server.next('lesson', `"${pageText}"`, pageText);
+  await expect(model.explain(aLessonRequest({ pageText }), call, () => {})).rejects.toThrow('only repeated');
+});

@@ -9,7 +9,13 @@ import type { Prompt } from './prompts/prompt';
 import { blindPrompt, blindReplyTo, OPTION_LETTERS, quizPrompt, QuizReply } from './prompts/quiz';
 import { readingPrompt } from './prompts/reading';
 import { parseJsonReply } from './replies/json-reply';
-import { finalAnswerIn, followUpDraftFrom, lessonDraftFrom, lessonFrom } from './replies/lesson-reply';
+import {
+  finalAnswerIn,
+  followUpDraftFrom,
+  lessonDraftFrom,
+  lessonFrom,
+  requireOwnWords,
+} from './replies/lesson-reply';
 import { LoopingReply } from './replies/loops';
 import { readingFrom } from './replies/reading-reply';
 import { MalformedReply } from './replies/reply-text';
@@ -58,12 +64,15 @@ export function createHostedStudyModel(settings: ModelSettings): StudyModel {
       const spareTitle = titleFromMaterial(request);
       return onceMoreAfter(MalformedReply, async (lackedMethod) => {
         let shown = '';
-        const reply = await ask(lessonPrompt(request, settings, lackedMethod), call, (text) => {
+        const prompt = lessonPrompt(request, settings, lackedMethod);
+        const reply = await ask(prompt, call, (text) => {
           const draft = lessonDraftFrom(text, spareTitle);
           if (draft.bodyMarkdown !== shown) onDraft(draft);
           shown = draft.bodyMarkdown;
         });
-        return lessonFrom(reply, spareTitle, request.mode);
+        const lesson = lessonFrom(reply, spareTitle, request.mode);
+        requireOwnWords(lesson, prompt);
+        return lesson;
       });
     },
 

@@ -1,4 +1,5 @@
 import { foldForSearch, type Mode, type Verdict } from '@homework/core';
+import type { Prompt } from '../prompts/prompt';
 import type { Lesson, LessonDraft } from '../study-model';
 import { type LessonParts, lessonPartsOf } from './lesson-parts';
 import { withoutHalfMarker } from './markers';
@@ -49,6 +50,14 @@ export function lessonFrom(reply: string, spareTitle: string, mode: Mode): Lesso
     answerMarkdown: answerOf(parts),
     verdict: mode === 'check' ? verdictOf(parts) : null,
   };
+}
+
+/** A small model may hand back the page or the task, which teaches nothing. */
+export function requireOwnWords({ bodyMarkdown }: Lesson, { instructions, text }: Prompt): void {
+  const asked = instructions + text;
+  const lines = bodyMarkdown.split('\n').map((line) => line.replace(/^["> ]+|[" ]+$/g, ''));
+  if (lines.every((line) => asked.includes(line)))
+    throw new MalformedReply('The reply only repeated the prompt');
 }
 
 export function finalAnswerIn(reply: string): string | null {
