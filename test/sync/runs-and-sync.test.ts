@@ -110,7 +110,7 @@ test('an unanswered run that failed on the server leaves one explanation after R
   const learner = await signIn(server);
   const phone = await aPhoneOf(learner);
   failNextCall(server.model, 'explain');
-  phone.handset.loses = { replies: /explain$/, requests: /cancel$/ };
+  phone.handset.loses = { replies: /./, requests: /cancel$/ };
   const id = await phone.submit();
   await phone.until(id, { stage: 'failed' });
   await learner.settled(id);
