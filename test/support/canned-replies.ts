@@ -12,10 +12,12 @@ function textsIn(tag: string, prompt: string): string[] {
 }
 
 function lesson(prompt: string): string {
+  const anglesTried = textsIn('tried', prompt).length;
   return [
     'METHOD:',
     'Equations are balances, so do the same to both sides. In this sample, subtract 3 to get $2x = 8$.\n',
     'Then divide both sides by 2, and put your value back in to check it.',
+    ...(anglesTried > 0 ? [`For angle ${anglesTried + 1}, picture two closed boxes and three marbles.`] : []),
     'TITLE: Solving a linear equation',
     'SUBJECT: Algebra',
     ...(prompt.includes('VERDICT:') ? ['VERDICT: right'] : []),

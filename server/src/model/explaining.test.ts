@@ -93,3 +93,11 @@ test('a reply that only hands the page back is no lesson', async () => {
   server.next('lesson', `"${pageText}"`, pageText);
   await expect(model.explain(aLessonRequest({ pageText }), call, () => {})).rejects.toThrow('only repeated');
 });
+
+test('an earlier explanation, word for word, is not another angle', async () => {
+  const { model, server } = await hostedModelOnMock();
+  const earlier = 'Take 3 from both sides, then halve what is left.';
+  server.next('lesson', `METHOD:\n${earlier}`, `METHOD:\n${earlier}`);
+  const request = aLessonRequest({ alreadyTried: [earlier] });
+  await expect(model.explain(request, call, () => {})).rejects.toThrow('only repeated');
+});

@@ -52,10 +52,9 @@ export function lessonFrom(reply: string, spareTitle: string, mode: Mode): Lesso
   };
 }
 
-/** A small model may hand back the page or the task, which teaches nothing. */
+/** A small model may hand back the page, the task or an earlier angle, which teaches nothing new. */
 export function requireOwnWords({ bodyMarkdown }: Lesson, { instructions, text }: Prompt): void {
-  // Earlier angles are lessons themselves, so words from them are no copy of the task.
-  const asked = instructions + text.replace(/<tried>[^]*<\/tried>/, '');
+  const asked = instructions + text;
   const lines = bodyMarkdown.split('\n').map((line) => line.replace(/^["> ]+|[" ]+$/g, ''));
   if (lines.every((line) => asked.includes(line)))
     throw new MalformedReply('The reply only repeated the prompt');
