@@ -70,7 +70,7 @@ describe('nothing comes back and no file is left', () => {
     phone.handset.setOnline(true);
     await phone.account.sync.now();
 
-    expect(phone.account.onSessionExpired).toHaveBeenCalled();
+    expect(phone.account.onSessionEnded).toHaveBeenCalled();
     expect(await tablesHolding(db, learner.userId)).toEqual([]);
     expect(await filesOf(mediaDir, learner.userId)).toEqual([]);
   });

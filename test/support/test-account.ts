@@ -5,7 +5,7 @@ import type { Session } from '@homework/core';
 
 /** Launches the app's data layer, without its screens. An earlier launch on the handset is killed. */
 export async function launchAccount(handset: TestHandset, session: Session) {
-  const listeners = { onSessionExpired: vi.fn(), onWriteRefused: vi.fn(), onStorageFailed: vi.fn() };
+  const listeners = { onSessionEnded: vi.fn(), onWriteRefused: vi.fn(), onStorageFailed: vi.fn() };
   const account = await openAccount(handset.launch(), session, listeners);
   onTestFinished(account.close);
   return { ...account, ...listeners };

@@ -41,7 +41,7 @@ export interface Account {
 }
 
 interface AccountListeners {
-  onSessionExpired(reason: SessionEnd): void;
+  onSessionEnded(reason: SessionEnd): void;
   onWriteRefused(reason: ProblemKind): void;
   onStorageFailed(): void;
 }
@@ -54,7 +54,7 @@ export async function openAccount(
   { userId, token }: Session,
   listeners: AccountListeners,
 ): Promise<Account> {
-  const api = new Api(createSend(device.server, { token, onEnded: listeners.onSessionExpired }));
+  const api = new Api(createSend(device.server, { token, onEnded: listeners.onSessionEnded }));
   const storage = new AccountStorage(device.storage, userId);
   const queries = await openQueries(storage);
   const details = new Details(storage, queries);

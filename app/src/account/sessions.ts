@@ -49,7 +49,7 @@ export class Sessions {
   private async open(session: Session): Promise<void> {
     const { dialogs } = this.device;
     const account = await openAccount(this.device, session, {
-      onSessionExpired: (reason) => void this.end(account, reason),
+      onSessionEnded: (reason) => void this.end(account, reason),
       onWriteRefused: (reason) => dialogs.tell({ title: t('sync.undone'), message: t(`problems.${reason}`) }),
       onStorageFailed: () => dialogs.tell({ title: t('sync.notStored'), message: t('sync.freeSpace') }),
     });
